@@ -1,0 +1,62 @@
+from datetime import datetime
+from uuid import uuid4
+
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.clock import FixedClock
+from dev.databases import create_database, drop_database
+from trachtblick.api import create_app
+from trachtblick.core.clock import LOCAL_TIME_ZONE
+from trachtblick.core.database import create_database_engine, open_session
+from trachtblick.core.settings import Settings
+from trachtblick.migrations import load_model_metadata, run_migrations
+
+
+@pytest.fixture(scope="session")
+def migrated_database_url():
+    name = f"trachtblick_test_{uuid4().hex}"
+    database_url = create_database(name)
+    engine = create_database_engine(database_url)
+    run_migrations(engine)
+    engine.dispose()
+    yield database_url
+    drop_database(name)
+
+
+@pytest.fixture
+def engine(migrated_database_url):
+    """An engine whose tables are emptied after the test."""
+    engine = create_database_engine(migrated_database_url)
+    yield engine
+    with engine.begin() as connection:
+        for table in reversed(load_model_metadata().sorted_tables):
+            connection.execute(table.delete())
+    engine.dispose()
+
+
+@pytest.fixture
+def session(engine):
+    with open_session(engine) as session:
+        yield session
+
+
+@pytest.fixture
+def clock():
+    return FixedClock(datetime(2026, 4, 16, 9, 0, tzinfo=LOCAL_TIME_ZONE))
+
+
+@pytest.fixture
+def settings(engine, migrated_database_url):
+    return Settings(database_url=migrated_database_url, jwt_secret="test-secret-" * 4)
+
+
+@pytest.fixture
+def app(settings, clock):
+    return create_app(settings, clock)
+
+
+@pytest.fixture
+def client(app):
+    with TestClient(app) as client:
+        yield client

@@ -1,0 +1,1 @@
+"""API and weather jobs of the Trachtblick app."""

@@ -1,0 +1,3 @@
+from trachtblick.cli import cli
+
+cli()

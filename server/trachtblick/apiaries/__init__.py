@@ -1,0 +1,1 @@
+"""Apiaries and their bloom records."""

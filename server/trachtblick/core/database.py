@@ -1,0 +1,24 @@
+"""Connections to PostgreSQL."""
+
+from sqlalchemy import Engine, create_engine, make_url
+from sqlmodel import Session
+
+POOL_SIZE = 12
+POOL_OVERFLOW = 4
+
+
+def create_database_engine(database_url: str) -> Engine:
+    """Create an engine for a plain `postgresql://` URL."""
+    return create_engine(
+        make_url(database_url).set(drivername="postgresql+psycopg"),
+        pool_size=POOL_SIZE,
+        max_overflow=POOL_OVERFLOW,
+        pool_pre_ping=True,
+        # Statement parameters contain e-mail addresses and coordinates, which must not be logged.
+        hide_parameters=True,
+    )
+
+
+def open_session(engine: Engine) -> Session:
+    """Open a session whose objects stay readable after a commit."""
+    return Session(engine, expire_on_commit=False)

@@ -1,0 +1,29 @@
+"""Configuration from environment variables."""
+
+from typing import Annotated
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class EnvironmentSettings(BaseSettings):
+    """Base class of all settings. An empty variable counts as unset."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    """Settings that every command needs."""
+
+    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+
+
+class Settings(DatabaseSettings):
+    """Settings of the API and the worker."""
+
+    jwt_secret: Annotated[SecretStr, Field(min_length=32)]
+    public_base_url: str = "http://localhost:8000"
+    imprint_name: str | None = None
+    imprint_address: str | None = None
+    imprint_email: str | None = None
+    assistant_global_daily_limit: Annotated[int, Field(ge=0)] = 2000

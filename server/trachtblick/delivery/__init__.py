@@ -1,0 +1,1 @@
+"""Delivery of alerts by push and e-mail."""

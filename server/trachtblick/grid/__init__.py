@@ -1,0 +1,1 @@
+"""Cells, coverage, interpolation and the grassland temperature sum (GTS)."""

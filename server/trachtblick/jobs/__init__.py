@@ -1,0 +1,1 @@
+"""The daily job, the backfill and the scheduler."""

@@ -1,0 +1,1 @@
+"""Plants, thresholds and bloom estimates."""

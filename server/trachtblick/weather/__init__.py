@@ -1,0 +1,1 @@
+"""Provider clients, feed parsers and stored station values."""
