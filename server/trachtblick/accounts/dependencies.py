@@ -1,4 +1,4 @@
-"""FastAPI dependencies that authenticate a request."""
+"""FastAPI dependencies that authenticate and rate-limit a request."""
 
 from typing import Annotated
 from uuid import UUID
@@ -8,10 +8,11 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlmodel import Session
 
 from trachtblick.accounts.models import User
+from trachtblick.accounts.rate_limits import RateLimiter
 from trachtblick.accounts.revocation import TokenVersionCache
 from trachtblick.accounts.tokens import TokenClaims, UnauthorizedError, read_access_token
 from trachtblick.core.context import get_app_context
-from trachtblick.core.dependencies import SessionDependency
+from trachtblick.core.dependencies import ContextDependency, NowDependency, SessionDependency
 from trachtblick.core.errors import ApiError
 
 BearerCredentials = Annotated[
@@ -72,3 +73,17 @@ WritableUser = Annotated[User, Depends(provide_writable_user)]
 DetachedWritableUser = Annotated[User, Depends(provide_detached_writable_user)]
 # For reads that need no user row. It holds no session and normally runs no query.
 AuthenticatedUserId = Annotated[UUID, Depends(provide_user_id)]
+
+
+async def provide_client_ip(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+async def provide_rate_limiter(
+    session: SessionDependency, context: ContextDependency, now: NowDependency
+) -> RateLimiter:
+    return RateLimiter(session, context.settings, now)
+
+
+ClientIp = Annotated[str, Depends(provide_client_ip)]
+RateLimiterDependency = Annotated[RateLimiter, Depends(provide_rate_limiter)]

@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import Column, DateTime
 from sqlmodel import Field, SQLModel
 
-from trachtblick.core.columns import create_enum_type
+from trachtblick.core.columns import SECRET_COLUMN_INFO, create_enum_type
 
 
 class Channel(StrEnum):
@@ -32,9 +32,9 @@ class User(SQLModel, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     email: str = Field(unique=True)
     # None for the demo account, which cannot log in with a password.
-    password_hash: str | None = None
+    password_hash: str | None = Field(default=None, sa_column_kwargs={"info": SECRET_COLUMN_INFO})
     # Tokens carry this number. Incrementing it revokes all of them.
-    token_version: int = 0
+    token_version: int = Field(default=0, sa_column_kwargs={"info": SECRET_COLUMN_INFO})
     email_verified: bool = False
     is_demo: bool = False
     locale: Locale = Field(
@@ -53,7 +53,7 @@ class OneTimeCode(SQLModel, table=True):
 
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
     purpose: CodePurpose = Field(sa_column=Column(create_enum_type(CodePurpose), primary_key=True))
-    code_hash: str
+    code_hash: str = Field(sa_column_kwargs={"info": SECRET_COLUMN_INFO})
     failed_attempt_count: int = 0
     expires_at: datetime = Field(sa_column=Column(DateTime(timezone=True), nullable=False))
 

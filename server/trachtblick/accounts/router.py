@@ -1,20 +1,39 @@
+"""The routes under /account."""
+
 from fastapi import APIRouter
 
-from trachtblick.accounts.dependencies import CurrentUser
-from trachtblick.accounts.schemas import AuthResponse, UserResponse
-from trachtblick.accounts.tokens import create_auth_response
-from trachtblick.core.dependencies import ContextDependency, NowDependency
+from trachtblick.accounts.auth_router import router as auth_router
+from trachtblick.accounts.dependencies import CurrentUser, WritableUser
+from trachtblick.accounts.models import Channel
+from trachtblick.accounts.revocation import commit_revocation
+from trachtblick.accounts.schemas import AccountUpdate, UserResponse
+from trachtblick.core.dependencies import ContextDependency, SessionDependency
+from trachtblick.core.errors import ApiError
 
 router = APIRouter(tags=["accounts"])
-
-
-@router.post("/auth/refresh")
-async def refresh_token(
-    user: CurrentUser, context: ContextDependency, now: NowDependency
-) -> AuthResponse:
-    return create_auth_response(user, context.settings, now)
+router.include_router(auth_router)
 
 
 @router.get("/account")
 async def get_account(user: CurrentUser) -> UserResponse:
     return UserResponse.model_validate(user)
+
+
+@router.patch("/account")
+def update_account(
+    body: AccountUpdate, user: WritableUser, session: SessionDependency
+) -> UserResponse:
+    if body.default_channel == Channel.EMAIL and not user.email_verified:
+        raise ApiError(409, "email_not_verified", "The email channel needs a verified address.")
+    user.sqlmodel_update(body.model_dump(exclude_none=True))
+    session.commit()
+    return UserResponse.model_validate(user)
+
+
+@router.delete("/account", status_code=204)
+def delete_account(
+    user: WritableUser, session: SessionDependency, context: ContextDependency
+) -> None:
+    """Delete the user and, through cascading foreign keys, all of their records."""
+    session.delete(user)
+    commit_revocation(session, context, user.id)

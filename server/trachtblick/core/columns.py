@@ -1,8 +1,11 @@
-"""Column types that several tables use."""
+"""Column types and options that several tables use."""
 
 from enum import StrEnum
 
 from sqlalchemy import Enum
+
+# The `info` of a column that the data export leaves out.
+SECRET_COLUMN_INFO = {"is_secret": True}
 
 
 def create_enum_type(enum_class: type[StrEnum]) -> Enum:

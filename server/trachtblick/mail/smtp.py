@@ -9,6 +9,7 @@ from email.utils import format_datetime, formataddr
 from typing import Annotated
 from urllib.parse import unquote
 
+from email_validator import EmailNotValidError, validate_email
 from pydantic import AnyUrl, Field, NameEmail, UrlConstraints
 
 from trachtblick.core.settings import EnvironmentSettings
@@ -41,8 +42,8 @@ class SmtpMailer:
             if self._connection is None:
                 self._connection = self._connect()
             self._connection.send_message(self._build_message(mail))
-        # The texts of smtplib's errors quote the recipient, so only the type is passed on.
-        except (smtplib.SMTPRecipientsRefused, smtplib.SMTPDataError) as error:
+        # The texts of these errors quote the recipient, so only the type is passed on.
+        except (smtplib.SMTPRecipientsRefused, smtplib.SMTPDataError, EmailNotValidError) as error:
             raise MailRejectedError(type(error).__name__) from None
         except OSError as error:
             raise MailServerError(type(error).__name__) from None
@@ -71,7 +72,8 @@ class SmtpMailer:
     def _build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
         message["From"] = formataddr((self._sender.name, self._sender.email))
-        message["To"] = mail.recipient
+        # The ASCII form of a domain with umlauts needs no SMTPUTF8 support in the server.
+        message["To"] = validate_email(mail.recipient, check_deliverability=False).ascii_email
         # A subject can quote a user's text, which may contain line breaks.
         message["Subject"] = " ".join(mail.content.subject.split())
         message["Date"] = format_datetime(mail.created_at)

@@ -1,0 +1,144 @@
+"""The routes under /auth."""
+
+from fastapi import APIRouter
+
+from trachtblick.accounts.codes import redeem_code
+from trachtblick.accounts.dependencies import (
+    ClientIp,
+    CurrentUser,
+    RateLimiterDependency,
+    WritableUser,
+)
+from trachtblick.accounts.mails import enqueue_code_mail
+from trachtblick.accounts.models import CodePurpose
+from trachtblick.accounts.rate_limits import (
+    LOGINS_PER_EMAIL,
+    LOGINS_PER_IP,
+    MAILS_PER_EMAIL,
+    MAILS_PER_IP,
+)
+from trachtblick.accounts.revocation import commit_revocation
+from trachtblick.accounts.schemas import (
+    AuthResponse,
+    ForgotPasswordRequest,
+    LoginRequest,
+    RegistrationRequest,
+    ResetPasswordRequest,
+    UserResponse,
+    VerificationRequest,
+)
+from trachtblick.accounts.service import (
+    authenticate_user,
+    find_user,
+    register_user,
+    replace_password,
+)
+from trachtblick.accounts.tokens import create_auth_response
+from trachtblick.core.dependencies import ContextDependency, NowDependency, SessionDependency
+
+router = APIRouter(prefix="/auth")
+
+
+@router.post("/register", status_code=201)
+def register_account(
+    body: RegistrationRequest,
+    client_ip: ClientIp,
+    rate_limiter: RateLimiterDependency,
+    session: SessionDependency,
+    context: ContextDependency,
+    now: NowDependency,
+) -> None:
+    """The response is the same whether or not the address already has an account."""
+    rate_limiter.count_request(MAILS_PER_IP, client_ip)
+    rate_limiter.count_request(MAILS_PER_EMAIL, body.email)
+    register_user(session, context.settings, body, now)
+    session.commit()
+
+
+@router.post("/login")
+def log_in(
+    body: LoginRequest,
+    client_ip: ClientIp,
+    rate_limiter: RateLimiterDependency,
+    session: SessionDependency,
+    context: ContextDependency,
+    now: NowDependency,
+) -> AuthResponse:
+    rate_limiter.count_request(LOGINS_PER_IP, client_ip)
+    rate_limiter.count_request(LOGINS_PER_EMAIL, body.email)
+    user = authenticate_user(session, body)
+    rate_limiter.reset_counter(LOGINS_PER_EMAIL, body.email)
+    session.commit()
+    return create_auth_response(user, context.settings, now)
+
+
+@router.post("/refresh")
+async def refresh_token(
+    user: CurrentUser, context: ContextDependency, now: NowDependency
+) -> AuthResponse:
+    return create_auth_response(user, context.settings, now)
+
+
+@router.post("/verify")
+def verify_email(
+    body: VerificationRequest,
+    user: WritableUser,
+    session: SessionDependency,
+    context: ContextDependency,
+    now: NowDependency,
+) -> UserResponse:
+    """Needs a token, so that a mailbox's owner cannot verify an account that a stranger made."""
+    if not user.email_verified:
+        redeem_code(session, context.settings, user.id, CodePurpose.VERIFICATION, body.code, now)
+        user.email_verified = True
+        session.commit()
+    return UserResponse.model_validate(user)
+
+
+@router.post("/resend", status_code=204)
+def resend_verification_code(
+    user: WritableUser,
+    client_ip: ClientIp,
+    rate_limiter: RateLimiterDependency,
+    session: SessionDependency,
+    context: ContextDependency,
+    now: NowDependency,
+) -> None:
+    if not user.email_verified:
+        rate_limiter.count_request(MAILS_PER_IP, client_ip)
+        rate_limiter.count_request(MAILS_PER_EMAIL, user.email)
+        enqueue_code_mail(session, context.settings, user, CodePurpose.VERIFICATION, now)
+        session.commit()
+
+
+@router.post("/forgot", status_code=204)
+def request_password_reset(
+    body: ForgotPasswordRequest,
+    client_ip: ClientIp,
+    rate_limiter: RateLimiterDependency,
+    session: SessionDependency,
+    context: ContextDependency,
+    now: NowDependency,
+) -> None:
+    """The response is the same whether or not the address has an account."""
+    rate_limiter.count_request(MAILS_PER_IP, client_ip)
+    rate_limiter.count_request(MAILS_PER_EMAIL, body.email)
+    if user := find_user(session, body.email):
+        enqueue_code_mail(session, context.settings, user, CodePurpose.PASSWORD_RESET, now)
+        session.commit()
+
+
+@router.post("/reset")
+def reset_password(
+    body: ResetPasswordRequest,
+    client_ip: ClientIp,
+    rate_limiter: RateLimiterDependency,
+    session: SessionDependency,
+    context: ContextDependency,
+    now: NowDependency,
+) -> AuthResponse:
+    rate_limiter.count_request(LOGINS_PER_IP, client_ip)
+    user = replace_password(session, context.settings, body, now)
+    rate_limiter.reset_counter(LOGINS_PER_EMAIL, body.email)
+    commit_revocation(session, context, user.id)
+    return create_auth_response(user, context.settings, now)
