@@ -1,10 +1,6 @@
 """Calls every route of the API, so that a new one cannot omit its guard."""
 
-import json
 import re
-from pathlib import Path
-
-import pytest
 
 from tests.accounts.factories import create_auth_headers, create_user
 

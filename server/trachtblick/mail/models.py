@@ -32,7 +32,9 @@ class OutboxMail(SQLModel, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     # A MailContent. It can contain a one-time code, so it is cleared after the last attempt.
-    content: dict[str, Any] | None = Field(sa_column=Column(JSONB(none_as_null=True), info=SECRET_COLUMN_INFO))
+    content: dict[str, Any] | None = Field(
+        sa_column=Column(JSONB(none_as_null=True), info=SECRET_COLUMN_INFO)
+    )
     # Bulk mail is sent after all other mail that is due.
     is_bulk: bool
     status: MailStatus = Field(
