@@ -1,4 +1,104 @@
 export interface paths {
+    "/grid": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Grid
+         * @description The GTS of all cells through `date`. Today, the default, is the latest observed sum.
+         */
+        get: operations["get_grid"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/grid/outlook": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Grid Outlook
+         * @description The GTS of all cells from today to today + 7.
+         */
+        get: operations["get_grid_outlook"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/grid/history": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Grid History
+         * @description The observed GTS of all cells on `dayCount` days. Days from today on are omitted.
+         */
+        get: operations["get_grid_history"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/cells/{cellId}/seasons/{year}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Season Curve
+         * @description The observed GTS on each day of `year`; null for a missing or future day.
+         */
+        get: operations["get_season_curve"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/cells/{cellId}/normal": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Normal Band
+         * @description The range and mean of the ten seasons before `season`, by default the current one.
+         */
+        get: operations["get_normal_band"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/register": {
         parameters: {
             query?: never;
@@ -256,6 +356,65 @@ export interface components {
             /** Email */
             email: string;
         };
+        /** Grid */
+        Grid: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            observedThrough: components["schemas"]["ObservedThrough"];
+            /** Cells */
+            cells: components["schemas"]["GridCellValue"][];
+        };
+        /** GridCellValue */
+        GridCellValue: {
+            /** Cellid */
+            cellId: string;
+            /** Lat */
+            lat: number;
+            /** Lon */
+            lon: number;
+            /** Gts */
+            gts: number | null;
+            kind: components["schemas"]["GtsKind"];
+        };
+        /** GridDay */
+        GridDay: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            kind: components["schemas"]["GtsKind"];
+            /** Gts */
+            gts: (number | null)[];
+        };
+        /** GridHistory */
+        GridHistory: {
+            /** Days */
+            days: components["schemas"]["GridDay"][];
+        };
+        /** GridOutlook */
+        GridOutlook: {
+            /**
+             * Today
+             * Format: date
+             */
+            today: string;
+            observedThrough: components["schemas"]["ObservedThrough"];
+            /** Isstale */
+            isStale: boolean;
+            /** Attribution */
+            attribution: components["schemas"]["WeatherSource"][];
+            /** Days */
+            days: components["schemas"]["GridDay"][];
+        };
+        /**
+         * GtsKind
+         * @enum {string}
+         */
+        GtsKind: "observed" | "forecast";
         /**
          * Imprint
          * @description A field is null when the operator has not configured it.
@@ -280,6 +439,24 @@ export interface components {
             /** Password */
             password: string;
         };
+        /** NormalBand */
+        NormalBand: {
+            /** Minimumgts */
+            minimumGts: (number | null)[];
+            /** Meangts */
+            meanGts: (number | null)[];
+            /** Maximumgts */
+            maximumGts: (number | null)[];
+        };
+        /** ObservedThrough */
+        ObservedThrough: {
+            /** De */
+            DE: string | null;
+            /** At */
+            AT: string | null;
+            /** Ch */
+            CH: string | null;
+        };
         /** RegistrationRequest */
         RegistrationRequest: {
             /** Email */
@@ -297,6 +474,11 @@ export interface components {
             code: string;
             /** Password */
             password: string;
+        };
+        /** SeasonCurve */
+        SeasonCurve: {
+            /** Dailygts */
+            dailyGts: (number | null)[];
         };
         /** UserResponse */
         UserResponse: {
@@ -324,6 +506,11 @@ export interface components {
             /** Code */
             code: string;
         };
+        /**
+         * WeatherSource
+         * @enum {string}
+         */
+        WeatherSource: "dwd" | "geosphere" | "meteoswiss" | "sample" | "replay";
     };
     responses: never;
     parameters: never;
@@ -338,15 +525,183 @@ export type Channel = components['schemas']['Channel'];
 export type ErrorResponse = components['schemas']['ErrorResponse'];
 export type FeedbackRequest = components['schemas']['FeedbackRequest'];
 export type ForgotPasswordRequest = components['schemas']['ForgotPasswordRequest'];
+export type Grid = components['schemas']['Grid'];
+export type GridCellValue = components['schemas']['GridCellValue'];
+export type GridDay = components['schemas']['GridDay'];
+export type GridHistory = components['schemas']['GridHistory'];
+export type GridOutlook = components['schemas']['GridOutlook'];
+export type GtsKind = components['schemas']['GtsKind'];
 export type Imprint = components['schemas']['Imprint'];
 export type Locale = components['schemas']['Locale'];
 export type LoginRequest = components['schemas']['LoginRequest'];
+export type NormalBand = components['schemas']['NormalBand'];
+export type ObservedThrough = components['schemas']['ObservedThrough'];
 export type RegistrationRequest = components['schemas']['RegistrationRequest'];
 export type ResetPasswordRequest = components['schemas']['ResetPasswordRequest'];
+export type SeasonCurve = components['schemas']['SeasonCurve'];
 export type UserResponse = components['schemas']['UserResponse'];
 export type VerificationRequest = components['schemas']['VerificationRequest'];
+export type WeatherSource = components['schemas']['WeatherSource'];
 export type $defs = Record<string, never>;
 export interface operations {
+    get_grid: {
+        parameters: {
+            query?: {
+                date?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Grid"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_grid_outlook: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GridOutlook"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_grid_history: {
+        parameters: {
+            query: {
+                start: string;
+                dayCount?: number;
+                stepDays?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GridHistory"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_season_curve: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                year: number;
+                cellId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SeasonCurve"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_normal_band: {
+        parameters: {
+            query?: {
+                season?: number | null;
+            };
+            header?: never;
+            path: {
+                cellId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NormalBand"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     register_account: {
         parameters: {
             query?: never;

@@ -1,5 +1,7 @@
 """The grassland temperature sum (GTS) of daily mean temperatures."""
 
+from functools import cache
+
 import numpy as np
 
 from trachtblick.grid.arrays import FloatArray
@@ -10,6 +12,7 @@ MAX_GAP_DAYS = 14
 LAPSE_RATE_K_PER_M = 0.005
 
 
+@cache
 def get_day_weights(season: int) -> FloatArray:
     months = (get_season_date(season, index).month for index in range(get_day_count(season)))
     return np.array([MONTH_WEIGHTS.get(month, 1.0) for month in months])

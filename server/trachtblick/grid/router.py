@@ -1,3 +1,99 @@
-from fastapi import APIRouter
+from datetime import date, timedelta
+from typing import Annotated, TypeVar
 
-router = APIRouter(tags=["grid"])
+from fastapi import APIRouter, Depends, Query, Request, Response
+
+from trachtblick.accounts.dependencies import provide_user_id
+from trachtblick.core.clock import get_today
+from trachtblick.core.context import get_app_context
+from trachtblick.core.dependencies import NowDependency, SessionDependency, TodayDependency
+from trachtblick.core.errors import ApiError
+from trachtblick.grid import service
+from trachtblick.grid.dependencies import CellIdDependency
+from trachtblick.grid.history import load_observed_season
+from trachtblick.grid.response_cache import get_cached_response
+from trachtblick.grid.schemas import (
+    Grid,
+    GridHistory,
+    GridOutlook,
+    NormalBand,
+    SeasonCurve,
+    to_optional_floats,
+)
+from trachtblick.grid.series import FORECAST_DAY_COUNT
+from trachtblick.weather.providers import FIRST_SEASON
+
+FIRST_DATE = date(FIRST_SEASON, 1, 1)
+MAX_HISTORY_DAY_COUNT = 31
+MAX_HISTORY_STEP_DAYS = 31
+
+Bound = TypeVar("Bound", int, date)
+
+router = APIRouter(tags=["grid"], dependencies=[Depends(provide_user_id)])
+
+
+def check_range(name: str, value: Bound, minimum: Bound, maximum: Bound) -> None:
+    if not minimum <= value <= maximum:
+        raise ApiError(422, "invalid_request", f"{name} must be from {minimum} to {maximum}.")
+
+
+@router.get("/grid", response_model=Grid)
+async def get_grid(
+    request: Request, requested_day: Annotated[date | None, Query(alias="date")] = None
+) -> Response:
+    """The GTS of all cells through `date`. Today, the default, is the latest observed sum."""
+    today = get_today(get_app_context(request).clock)
+    day = requested_day or today
+    check_range("date", day, FIRST_DATE, today + timedelta(days=FORECAST_DAY_COUNT))
+    return await get_cached_response(
+        request, ("grid", day), lambda session: service.build_grid(session, day, today)
+    )
+
+
+@router.get("/grid/outlook", response_model=GridOutlook)
+async def get_grid_outlook(
+    request: Request, today: TodayDependency, now: NowDependency
+) -> Response:
+    """The GTS of all cells from today to today + 7."""
+    return await get_cached_response(
+        request, "grid_outlook", lambda session: service.build_grid_outlook(session, today, now)
+    )
+
+
+@router.get("/grid/history", response_model=GridHistory)
+async def get_grid_history(
+    request: Request,
+    today: TodayDependency,
+    start: date,
+    day_count: Annotated[int, Query(alias="dayCount", ge=1, le=MAX_HISTORY_DAY_COUNT)] = 1,
+    step_days: Annotated[int, Query(alias="stepDays", ge=1, le=MAX_HISTORY_STEP_DAYS)] = 1,
+) -> Response:
+    """The observed GTS of all cells on `dayCount` days. Days from today on are omitted."""
+    check_range("start", start, FIRST_DATE, today - timedelta(days=1))
+    requested_days = (start + timedelta(days=index * step_days) for index in range(day_count))
+    days = tuple(day for day in requested_days if day < today)
+    return await get_cached_response(
+        request, ("grid_history", days), lambda session: service.build_grid_history(session, days)
+    )
+
+
+@router.get("/cells/{cellId}/seasons/{year}")
+def get_season_curve(
+    cell_id: CellIdDependency, year: int, today: TodayDependency, session: SessionDependency
+) -> SeasonCurve:
+    """The observed GTS on each day of `year`; null for a missing or future day."""
+    check_range("year", year, FIRST_SEASON, today.year)
+    return SeasonCurve(daily_gts=to_optional_floats(load_observed_season(session, cell_id, year)))
+
+
+@router.get("/cells/{cellId}/normal")
+def get_normal_band(
+    cell_id: CellIdDependency,
+    today: TodayDependency,
+    session: SessionDependency,
+    season: int | None = None,
+) -> NormalBand:
+    """The range and mean of the ten seasons before `season`, by default the current one."""
+    season = today.year if season is None else season
+    check_range("season", season, FIRST_SEASON, today.year)
+    return service.build_normal_band(session, cell_id, season)
