@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { createStyles, metrics, spacing } from '../Theme';
+
+interface CardProps extends ViewProps {
+  /** For a list of rows, which bring their own vertical padding. */
+  isList?: boolean;
+}
+
+export function Card({ isList, style, ...viewProps }: CardProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.card, !isList && styles.content, style]} {...viewProps} />;
+}
+
+const useStyles = createStyles(colors => ({
+  card: {
+    paddingHorizontal: spacing.double,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: metrics.cardRadius,
+    backgroundColor: colors.surface,
+  },
+  content: { paddingVertical: spacing.double, gap: spacing.single },
+}));

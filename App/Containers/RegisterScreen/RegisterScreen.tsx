@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../Components/Screen';
+
+export function RegisterScreen(): ReactElement {
+  return <Screen title="Register">{null}</Screen>;
+}

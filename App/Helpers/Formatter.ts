@@ -1,0 +1,86 @@
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import { de } from 'date-fns/locale/de';
+import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+
+import { i18n, type Language } from '../Localization';
+import type { IsoDate } from './Dates';
+
+const DATE_LOCALES = { de, en: enGB };
+
+const DATE_PATTERNS = {
+  day: { de: 'd.', en: 'd' },
+  dayMonth: { de: 'd. MMMM', en: 'd MMMM' },
+  dayShortMonth: { de: 'd. LLL', en: 'd LLL' },
+  dayMonthYear: { de: 'd. MMMM yyyy', en: 'd MMMM yyyy' },
+  weekday: { de: 'ccc', en: 'ccc' },
+  weekdayDayMonth: { de: 'ccc, d. MMMM', en: 'ccc, d MMMM' },
+  month: { de: 'LLLL', en: 'LLLL' },
+  shortMonth: { de: 'LLL', en: 'LLL' },
+};
+
+export type DateStyle = keyof typeof DATE_PATTERNS;
+
+export interface Formatter {
+  language: Language;
+  formatDate(date: IsoDate, style?: DateStyle): string;
+  /** "16.–23. Apr" or "26. Apr – 8. Mai". */
+  formatDateRange(start: IsoDate, end: IsoDate): string;
+  /** "Ende Mai". */
+  formatMonthPart(date: IsoDate): string;
+  /** "heute, 06:12", in the phone's time zone. */
+  formatTimestamp(timestamp: number): string;
+  formatNumber(value: number, maximumFractionDigits?: number): string;
+  /** A whole number, rounded down so that a threshold is never shown before it is reached. */
+  formatGts(gts: number | null): string;
+}
+
+function createFormatter(language: Language): Formatter {
+  const t = i18n.getFixedT(language);
+  const locale = DATE_LOCALES[language];
+
+  const formatDate = (date: IsoDate, style: DateStyle = 'dayMonth'): string =>
+    format(parseISO(date), DATE_PATTERNS[style][language], { locale });
+
+  return {
+    language,
+    formatDate,
+    formatDateRange(start, end) {
+      const endText = formatDate(end, 'dayShortMonth');
+      if (start === end) {
+        return endText;
+      }
+      return start.slice(0, 7) === end.slice(0, 7)
+        ? `${formatDate(start, 'day')}–${endText}`
+        : `${formatDate(start, 'dayShortMonth')} – ${endText}`;
+    },
+    formatMonthPart(date) {
+      const dayOfMonth = parseISO(date).getDate();
+      const part = dayOfMonth <= 10 ? 'early' : dayOfMonth <= 20 ? 'middle' : 'late';
+      return t(`monthParts.${part}`, { month: formatDate(date, 'month') });
+    },
+    formatTimestamp(timestamp) {
+      const day = isToday(timestamp) ? 'today' : isYesterday(timestamp) ? 'yesterday' : 'earlier';
+      return t(`timestamps.${day}`, {
+        date: format(timestamp, DATE_PATTERNS.dayMonth[language], { locale }),
+        time: format(timestamp, 'HH:mm'),
+      });
+    },
+    formatNumber: (value, maximumFractionDigits = 0) =>
+      value.toLocaleString(language, { maximumFractionDigits }),
+    formatGts: gts => (gts === null ? '–' : String(Math.floor(gts))),
+  };
+}
+
+export const FORMATTERS: Record<Language, Formatter> = {
+  de: createFormatter('de'),
+  en: createFormatter('en'),
+};
+
+/** Returns the formatter of the chosen language. */
+export function useFormatter(): Formatter {
+  return FORMATTERS[useTranslation().i18n.language as Language];
+}

@@ -1,0 +1,67 @@
+/** The interfaces to the phone. An entry point passes their implementations to the app. */
+
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+export type Unsubscribe = () => void;
+
+export interface DevicePosition {
+  lat: number;
+  lon: number;
+  elevationM: number | null;
+}
+
+export interface LocationService {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Rejects when no position is available. */
+  getCurrentPosition(): Promise<DevicePosition>;
+}
+
+export interface LocalNotification {
+  /** Showing the same `id` again replaces the notification. */
+  id: string;
+  title: string;
+  body: string;
+  apiaryId: string | null;
+}
+
+export interface NotificationService {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  show(notification: LocalNotification): Promise<void>;
+  /** Calls `listener` for each tapped notification, including one that launched the app. */
+  subscribeToTaps(listener: (apiaryId: string | null) => void): Unsubscribe;
+}
+
+export type SecretName = 'accessToken' | 'deviceToken';
+
+export interface SecureStorage {
+  read(name: SecretName): Promise<string | null>;
+  write(name: SecretName, value: string): Promise<void>;
+  remove(name: SecretName): Promise<void>;
+}
+
+export interface DeviceInfo {
+  appVersion: string;
+  platform: 'ios' | 'android';
+}
+
+export interface BackgroundTaskService {
+  /** Runs `task` whenever the operating system grants background time. */
+  schedule(task: () => Promise<void>): Promise<void>;
+}
+
+export interface WidgetService {
+  /** Hands a JSON snapshot to the home-screen widget; `null` clears it. */
+  setSnapshot(snapshotJson: string | null): Promise<void>;
+}
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  content: string;
+}
+
+export interface SharingService {
+  /** Opens the share sheet. Resolves when the user cancels, too. */
+  shareFile(file: SharedFile): Promise<void>;
+}

@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Action, Reducer } from '@reduxjs/toolkit';
+import {
+  createMigrate,
+  type MigrationManifest,
+  type PersistConfig,
+  persistReducer,
+  REHYDRATE,
+} from 'redux-persist';
+
+/** The format version of the persisted state. Raise it together with a migration. */
+const STATE_VERSION = 1;
+const WRITE_THROTTLE_MS = 50;
+
+type PersistOptions<State> = Partial<PersistConfig<State>> & { migrations?: MigrationManifest };
+
+/**
+ * Persists one slice under its own AsyncStorage key, so that a change rewrites that slice only
+ * and an unreadable value resets that slice only.
+ */
+export function persistSlice<State>(
+  key: string,
+  reducer: Reducer<State>,
+  { migrations = {}, ...options }: PersistOptions<State> = {},
+): Reducer<State> {
+  const config = {
+    key,
+    storage: AsyncStorage,
+    version: STATE_VERSION,
+    migrate: createMigrate(migrations),
+    throttle: WRITE_THROTTLE_MS,
+    // After a timeout, redux-persist would overwrite the stored value with the initial state.
+    timeout: 0,
+    ...options,
+  };
+  return persistReducer(config, reducer) as unknown as Reducer<State>;
+}
+
+export function isRehydrationOf(
+  key: string,
+  action: Action,
+): action is Action & { payload: never } {
+  return action.type === REHYDRATE && 'key' in action && action.key === key;
+}

@@ -1,0 +1,3 @@
+import type { StartListening } from '../CreateStore';
+
+export function registerPushListeners(_startListening: StartListening): void {}

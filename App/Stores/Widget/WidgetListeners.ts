@@ -1,0 +1,3 @@
+import type { StartListening } from '../CreateStore';
+
+export function registerWidgetListeners(_startListening: StartListening): void {}

@@ -1,0 +1,5 @@
+export * from './Colors';
+export * from './Fonts';
+export * from './GtsRamp';
+export * from './Metrics';
+export * from './ThemeContext';
