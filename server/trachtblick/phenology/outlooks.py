@@ -1,0 +1,116 @@
+"""Converts estimates to the fields of `SiteOutlook`.
+
+They are dictionaries, because one validation of a whole response is several times faster than
+constructing its hundreds of nested models.
+"""
+
+from datetime import date, datetime, timedelta
+from typing import Any
+
+import numpy as np
+
+from trachtblick.grid.freshness import is_stale
+from trachtblick.grid.schemas import to_optional_floats, to_optional_ints
+from trachtblick.grid.series import FORECAST_DAY_COUNT, CellSeries
+from trachtblick.phenology.estimation import SiteEstimates, estimate_sites
+from trachtblick.phenology.normal_comparison import compute_days_ahead
+from trachtblick.phenology.plants import PLANTS, PlantId
+from trachtblick.phenology.sites import CellWeather, Sites
+
+Fields = dict[str, Any]
+
+# From this spread of the surrounding stations' elevations, a site's own one is worth several days.
+HILLY_ELEVATION_SPREAD_M = 100
+
+
+def build_site_outlooks(weather: CellWeather, sites: Sites, now: datetime) -> list[Fields]:
+    series, cell_indexes = weather.series, sites.cell_indexes
+    plant_outlooks = build_plant_outlooks(estimate_sites(weather, sites), series.as_of)
+    days_ahead = compute_days_ahead(
+        series.gts[cell_indexes],
+        series.normal_gts[cell_indexes],
+        series.observed_day_counts[cell_indexes, None] - 1,
+        series.season,
+    )
+    return [
+        {
+            "cell_id": series.cell_ids[cell_index],
+            "today": series.as_of,
+            "gts": gts,
+            "observed_through": series.observed_through[cell_index],
+            "is_stale": is_stale(series.observed_through[cell_index], now),
+            "days_ahead_of_normal": site_days_ahead,
+            "is_hilly": bool(series.elevation_spreads_m[cell_index] >= HILLY_ELEVATION_SPREAD_M),
+            "forecast": _build_forecast_days(series, cell_index),
+            "plants": plants,
+            "next_bloom_plant_id": _find_next_bloom(plants, series.as_of),
+        }
+        for cell_index, gts, site_days_ahead, plants in zip(
+            cell_indexes.tolist(),
+            to_optional_floats(series.current_gts[cell_indexes]),
+            to_optional_ints(days_ahead[:, 0]),
+            plant_outlooks,
+            strict=True,
+        )
+    ]
+
+
+def build_plant_outlooks(estimates: SiteEstimates, as_of: date) -> list[list[Fields]]:
+    """Return the fields of `PlantOutlook` per site and plant."""
+    is_expected = estimates.threshold_dates <= np.datetime64(as_of) + FORECAST_DAY_COUNT
+    statuses = np.select(
+        [estimates.is_threshold_reached, is_expected], ["reached", "expected"], "later"
+    )
+    sources = np.select(
+        [estimates.is_recorded, estimates.is_calibrated], ["record", "calibrated"], "estimate"
+    )
+    columns = (
+        statuses,
+        estimates.threshold_dates,
+        estimates.earliest_dates,
+        estimates.expected_dates,
+        estimates.latest_dates,
+        sources,
+    )
+    return [
+        [
+            {
+                "plant_id": plant.id,
+                "threshold_c": plant.threshold_c,
+                "threshold_status": status,
+                "threshold_date": threshold_date,
+                "bloom_window": (
+                    {"earliest_date": earliest, "expected_date": expected, "latest_date": latest}
+                    if expected
+                    else None
+                ),
+                "bloom_source": source,
+            }
+            for plant, status, threshold_date, earliest, expected, latest, source in zip(
+                PLANTS, *site_columns, strict=True
+            )
+        ]
+        for site_columns in zip(*(column.tolist() for column in columns), strict=True)
+    ]
+
+
+def _build_forecast_days(series: CellSeries, cell_index: int) -> list[Fields]:
+    """Return the 7 days after `series.as_of`."""
+    gts_values = to_optional_floats(series.outlook_gts[cell_index, 1:])
+    minima_c = to_optional_floats(series.outlook_minima[cell_index, 1:])
+    return [
+        {"date": series.as_of + timedelta(offset), "gts": gts, "minimum_temperature_c": minimum_c}
+        for offset, (gts, minimum_c) in enumerate(zip(gts_values, minima_c, strict=True), start=1)
+    ]
+
+
+def _find_next_bloom(plants: list[Fields], today: date) -> PlantId | None:
+    """Return the plant with the nearest expected date from `today` on that is not yet recorded."""
+    upcoming_dates: dict[PlantId, date] = {
+        plant["plant_id"]: window["expected_date"]
+        for plant in plants
+        if (window := plant["bloom_window"])
+        and window["expected_date"] >= today
+        and plant["bloom_source"] != "record"
+    }
+    return min(upcoming_dates, key=upcoming_dates.__getitem__, default=None)
