@@ -99,6 +99,83 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/cells/{cellId}/plants": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Cell Plants
+         * @description Each plant as known on the morning of `date`. A past date uses no forecast.
+         */
+        get: operations["get_cell_plants"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/cells/{cellId}/outlook": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Cell Outlook */
+        get: operations["get_cell_outlook"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/map-layers/bloom": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Bloom Layer
+         * @description The days from today to the plant's expected start of flowering in every cell.
+         */
+        get: operations["get_bloom_layer"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/map-layers/normal": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Normal Layer
+         * @description The days that every cell is ahead of its normal, from today to today + 7.
+         */
+        get: operations["get_normal_layer"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/register": {
         parameters: {
             query?: never;
@@ -266,6 +343,93 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/apiaries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Apiaries
+         * @description The user's apiaries with their outlooks, oldest first.
+         */
+        get: operations["get_apiaries"];
+        put?: never;
+        /**
+         * Create Apiary
+         * @description Create an apiary with its default alert rules. A repeated `id` updates that apiary.
+         */
+        post: operations["create_apiary"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/apiaries/{apiaryId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Apiary */
+        get: operations["get_apiary"];
+        /** Update Apiary */
+        put: operations["update_apiary"];
+        post?: never;
+        /**
+         * Delete Apiary
+         * @description Delete an apiary with its alerts and bloom records.
+         */
+        delete: operations["delete_apiary"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/apiaries/{apiaryId}/bloom-records": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Bloom Records
+         * @description The records of the apiary's current cell, newest first.
+         */
+        get: operations["get_bloom_records"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/apiaries/{apiaryId}/bloom-records/{plantId}/{season}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Save Bloom Record
+         * @description Record or correct a flowering date. 409 `implausible_date` asks for `isConfirmed`.
+         */
+        put: operations["save_bloom_record"];
+        post?: never;
+        /** Delete Bloom Record */
+        delete: operations["delete_bloom_record"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/feedback": {
         parameters: {
             query?: never;
@@ -343,11 +507,176 @@ export interface components {
             locale?: components["schemas"]["Locale"] | null;
             defaultChannel?: components["schemas"]["Channel"] | null;
         };
+        /** ApiaryCreate */
+        ApiaryCreate: {
+            /** Name */
+            name: string;
+            /** Lat */
+            lat: number;
+            /** Lon */
+            lon: number;
+            /** Elevationm */
+            elevationM?: number | null;
+            /**
+             * Ishome
+             * @default false
+             */
+            isHome?: boolean;
+            /** Note */
+            note?: string | null;
+            /**
+             * Id
+             * Format: uuid
+             * @description A retry with the same id creates no duplicate.
+             */
+            id?: string;
+        };
+        /**
+         * ApiaryResponse
+         * @description An apiary with the outlook for its position.
+         */
+        ApiaryResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Lat */
+            lat: number;
+            /** Lon */
+            lon: number;
+            /** Elevationm */
+            elevationM: number | null;
+            /** Ishome */
+            isHome: boolean;
+            /** Note */
+            note: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Cellid */
+            cellId: string;
+            /**
+             * Today
+             * Format: date
+             */
+            today: string;
+            /** Gts */
+            gts: number | null;
+            /** Observedthrough */
+            observedThrough: string | null;
+            /** Isstale */
+            isStale: boolean;
+            /**
+             * Daysaheadofnormal
+             * @description Negative when the season is late.
+             */
+            daysAheadOfNormal: number | null;
+            /**
+             * Ishilly
+             * @description Whether an elevation improves the bloom dates markedly.
+             */
+            isHilly: boolean;
+            /** Forecast */
+            forecast: components["schemas"]["ForecastDay"][];
+            /** Plants */
+            plants: components["schemas"]["PlantOutlook"][];
+            nextBloomPlantId: components["schemas"]["PlantId"] | null;
+        };
+        /**
+         * ApiaryUpdate
+         * @description Omitted fields keep their values, except that a move clears an omitted elevation.
+         */
+        ApiaryUpdate: {
+            /** Name */
+            name: string;
+            /** Lat */
+            lat: number;
+            /** Lon */
+            lon: number;
+            /** Elevationm */
+            elevationM?: number | null;
+            /**
+             * Ishome
+             * @default false
+             */
+            isHome?: boolean;
+            /** Note */
+            note?: string | null;
+        };
         /** AuthResponse */
         AuthResponse: {
             /** Accesstoken */
             accessToken: string;
             user: components["schemas"]["UserResponse"];
+        };
+        /** BloomLayer */
+        BloomLayer: {
+            /**
+             * Today
+             * Format: date
+             */
+            today: string;
+            /**
+             * Daysuntilbloom
+             * @description In the order of the cell table. Negative when flowering has started.
+             */
+            daysUntilBloom: (number | null)[];
+        };
+        /** BloomRecordResponse */
+        BloomRecordResponse: {
+            plantId: components["schemas"]["PlantId"];
+            /** Season */
+            season: number;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+        };
+        /** BloomRecordUpdate */
+        BloomRecordUpdate: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Isconfirmed
+             * @description Accepts a date far from the estimate.
+             * @default false
+             */
+            isConfirmed?: boolean;
+        };
+        /**
+         * BloomWindow
+         * @description The start of flowering. About 80% of real dates lie between the earliest and the latest.
+         */
+        BloomWindow: {
+            /**
+             * Earliestdate
+             * Format: date
+             */
+            earliestDate: string;
+            /**
+             * Expecteddate
+             * Format: date
+             */
+            expectedDate: string;
+            /**
+             * Latestdate
+             * Format: date
+             */
+            latestDate: string;
         };
         /**
          * Channel
@@ -367,6 +696,18 @@ export interface components {
             text: string;
             /** Appversion */
             appVersion: string;
+        };
+        /** ForecastDay */
+        ForecastDay: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Gts */
+            gts: number | null;
+            /** Minimumtemperaturec */
+            minimumTemperatureC: number | null;
         };
         /** ForgotPasswordRequest */
         ForgotPasswordRequest: {
@@ -465,6 +806,29 @@ export interface components {
             /** Maximumgts */
             maximumGts: (number | null)[];
         };
+        /** NormalLayer */
+        NormalLayer: {
+            /**
+             * Today
+             * Format: date
+             */
+            today: string;
+            /** Days */
+            days: components["schemas"]["NormalLayerDay"][];
+        };
+        /** NormalLayerDay */
+        NormalLayerDay: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Daysahead
+             * @description In the order of the cell table.
+             */
+            daysAhead: (number | null)[];
+        };
         /** ObservedThrough */
         ObservedThrough: {
             /** De */
@@ -473,6 +837,31 @@ export interface components {
             AT: string | null;
             /** Ch */
             CH: string | null;
+        };
+        /**
+         * PlantId
+         * @enum {string}
+         */
+        PlantId: "hazel" | "goat_willow" | "blackthorn" | "dandelion" | "norway_maple" | "cherry" | "rapeseed" | "apple" | "horse_chestnut" | "hawthorn" | "black_locust" | "linden" | "sweet_chestnut" | "sunflower";
+        /** PlantOutlook */
+        PlantOutlook: {
+            plantId: components["schemas"]["PlantId"];
+            /** Thresholdc */
+            thresholdC: number;
+            /**
+             * Thresholdstatus
+             * @description `expected` means within 7 days. `later` has a date if a normal exists.
+             * @enum {string}
+             */
+            thresholdStatus: "reached" | "expected" | "later";
+            /** Thresholddate */
+            thresholdDate: string | null;
+            bloomWindow: components["schemas"]["BloomWindow"] | null;
+            /**
+             * Bloomsource
+             * @enum {string}
+             */
+            bloomSource: "estimate" | "calibrated" | "record";
         };
         /** RegistrationRequest */
         RegistrationRequest: {
@@ -496,6 +885,37 @@ export interface components {
         SeasonCurve: {
             /** Dailygts */
             dailyGts: (number | null)[];
+        };
+        /** SiteOutlook */
+        SiteOutlook: {
+            /** Cellid */
+            cellId: string;
+            /**
+             * Today
+             * Format: date
+             */
+            today: string;
+            /** Gts */
+            gts: number | null;
+            /** Observedthrough */
+            observedThrough: string | null;
+            /** Isstale */
+            isStale: boolean;
+            /**
+             * Daysaheadofnormal
+             * @description Negative when the season is late.
+             */
+            daysAheadOfNormal: number | null;
+            /**
+             * Ishilly
+             * @description Whether an elevation improves the bloom dates markedly.
+             */
+            isHilly: boolean;
+            /** Forecast */
+            forecast: components["schemas"]["ForecastDay"][];
+            /** Plants */
+            plants: components["schemas"]["PlantOutlook"][];
+            nextBloomPlantId: components["schemas"]["PlantId"] | null;
         };
         /** UserResponse */
         UserResponse: {
@@ -537,10 +957,18 @@ export interface components {
 }
 export type AccountExport = components['schemas']['AccountExport'];
 export type AccountUpdate = components['schemas']['AccountUpdate'];
+export type ApiaryCreate = components['schemas']['ApiaryCreate'];
+export type ApiaryResponse = components['schemas']['ApiaryResponse'];
+export type ApiaryUpdate = components['schemas']['ApiaryUpdate'];
 export type AuthResponse = components['schemas']['AuthResponse'];
+export type BloomLayer = components['schemas']['BloomLayer'];
+export type BloomRecordResponse = components['schemas']['BloomRecordResponse'];
+export type BloomRecordUpdate = components['schemas']['BloomRecordUpdate'];
+export type BloomWindow = components['schemas']['BloomWindow'];
 export type Channel = components['schemas']['Channel'];
 export type ErrorResponse = components['schemas']['ErrorResponse'];
 export type FeedbackRequest = components['schemas']['FeedbackRequest'];
+export type ForecastDay = components['schemas']['ForecastDay'];
 export type ForgotPasswordRequest = components['schemas']['ForgotPasswordRequest'];
 export type Grid = components['schemas']['Grid'];
 export type GridCellValue = components['schemas']['GridCellValue'];
@@ -552,10 +980,15 @@ export type Imprint = components['schemas']['Imprint'];
 export type Locale = components['schemas']['Locale'];
 export type LoginRequest = components['schemas']['LoginRequest'];
 export type NormalBand = components['schemas']['NormalBand'];
+export type NormalLayer = components['schemas']['NormalLayer'];
+export type NormalLayerDay = components['schemas']['NormalLayerDay'];
 export type ObservedThrough = components['schemas']['ObservedThrough'];
+export type PlantId = components['schemas']['PlantId'];
+export type PlantOutlook = components['schemas']['PlantOutlook'];
 export type RegistrationRequest = components['schemas']['RegistrationRequest'];
 export type ResetPasswordRequest = components['schemas']['ResetPasswordRequest'];
 export type SeasonCurve = components['schemas']['SeasonCurve'];
+export type SiteOutlook = components['schemas']['SiteOutlook'];
 export type UserResponse = components['schemas']['UserResponse'];
 export type VerificationRequest = components['schemas']['VerificationRequest'];
 export type WeatherSource = components['schemas']['WeatherSource'];
@@ -706,6 +1139,133 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["NormalBand"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_cell_plants: {
+        parameters: {
+            query?: {
+                date?: string | null;
+                elevationM?: number | null;
+            };
+            header?: never;
+            path: {
+                cellId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PlantOutlook"][];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_cell_outlook: {
+        parameters: {
+            query?: {
+                elevationM?: number | null;
+            };
+            header?: never;
+            path: {
+                cellId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SiteOutlook"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_bloom_layer: {
+        parameters: {
+            query: {
+                plantId: components["schemas"]["PlantId"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BloomLayer"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_normal_layer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NormalLayer"];
                 };
             };
             /** @description Client Error */
@@ -1044,6 +1604,262 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["AuthResponse"];
                 };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_apiaries: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiaryResponse"][];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_apiary: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ApiaryCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiaryResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_apiary: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                apiaryId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiaryResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_apiary: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                apiaryId: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ApiaryUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiaryResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_apiary: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                apiaryId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_bloom_records: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                apiaryId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BloomRecordResponse"][];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_bloom_record: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                apiaryId: string;
+                plantId: components["schemas"]["PlantId"];
+                season: number;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BloomRecordUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BloomRecordResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_bloom_record: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                apiaryId: string;
+                plantId: components["schemas"]["PlantId"];
+                season: number;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Client Error */
             "4XX": {

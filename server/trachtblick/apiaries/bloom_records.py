@@ -18,7 +18,9 @@ def load_bloom_records(session: Session, apiary: Apiary) -> Sequence[BloomRecord
     statement = select(BloomRecord).where(
         BloomRecord.apiary_id == apiary.id, BloomRecord.cell_id == apiary.cell_id
     )
-    return session.exec(statement.order_by(col(BloomRecord.date).desc(), BloomRecord.plant_id)).all()
+    return session.exec(
+        statement.order_by(col(BloomRecord.date).desc(), BloomRecord.plant_id)
+    ).all()
 
 
 def save_bloom_record(
@@ -35,7 +37,7 @@ def save_bloom_record(
     return session.merge(record)
 
 
-def remove_bloom_record(session: Session, apiary: Apiary, plant_id: PlantId, season: int) -> None:
+def delete_bloom_record(session: Session, apiary: Apiary, plant_id: PlantId, season: int) -> None:
     session.exec(
         delete(BloomRecord).filter_by(
             apiary_id=apiary.id, cell_id=apiary.cell_id, plant_id=plant_id, season=season
@@ -53,7 +55,9 @@ def validate_record_date(day: date, season: int, today: date) -> None:
 def reject_implausible_date(
     session: Session, apiary: Apiary, plant_id: PlantId, day: date, today: date
 ) -> None:
-    weather = load_cell_weather(session, [apiary.cell_id], min(today, date(day.year, 12, 31)), today)
+    weather = load_cell_weather(
+        session, [apiary.cell_id], min(today, date(day.year, 12, 31)), today
+    )
     site = create_single_site(0, apiary.elevation_m)
     first_date, last_date = get_plausible_range(weather, site, PLANTS_BY_ID[plant_id])
     if not first_date <= day <= last_date:

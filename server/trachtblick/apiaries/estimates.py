@@ -7,7 +7,7 @@ from uuid import UUID
 
 import numpy as np
 from sqlalchemy import ARRAY, Uuid, any_, bindparam
-from sqlmodel import Session, select
+from sqlmodel import Session, col, select
 
 from trachtblick.apiaries.models import Apiary, BloomRecord
 from trachtblick.apiaries.schemas import ApiaryResponse
@@ -19,7 +19,10 @@ from trachtblick.phenology.sites import SiteRecord, Sites
 from trachtblick.phenology.weather_loading import WeatherCache, load_cell_weather
 
 RECORDS_STATEMENT = select(
-    BloomRecord.apiary_id, BloomRecord.cell_id, BloomRecord.plant_id, BloomRecord.date
+    col(BloomRecord.apiary_id),
+    col(BloomRecord.cell_id),
+    col(BloomRecord.plant_id),
+    col(BloomRecord.date),
 ).where(BloomRecord.apiary_id == any_(bindparam("apiary_ids", type_=ARRAY(Uuid))))
 
 

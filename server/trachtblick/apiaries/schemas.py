@@ -4,11 +4,15 @@ import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from trachtblick.core.schemas import ApiModel, UserText
 from trachtblick.phenology.plants import PlantId
 from trachtblick.phenology.schemas import ElevationM, SiteOutlook
+
+UtcDatetime = Annotated[
+    datetime.datetime, AfterValidator(lambda value: value.astimezone(datetime.UTC))
+]
 
 
 class ApiaryFields(ApiModel):
@@ -38,8 +42,8 @@ class ApiaryDetails(ApiModel):
     elevation_m: float | None
     is_home: bool
     note: str | None
-    created_at: datetime.datetime
-    updated_at: datetime.datetime
+    created_at: UtcDatetime
+    updated_at: UtcDatetime
 
 
 class ApiaryResponse(SiteOutlook, ApiaryDetails):

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
@@ -10,11 +11,15 @@ from sqlmodel import Session, col, select
 from trachtblick.accounts.models import User
 from trachtblick.accounts.tokens import UnauthorizedError
 from trachtblick.apiaries.models import Apiary
-from trachtblick.apiaries.schemas import ApiaryCreate, ApiaryUpdate
+from trachtblick.apiaries.schemas import ApiaryCreate, ApiaryFields
 from trachtblick.core.errors import ApiError
 from trachtblick.grid.cells import find_cell_id
 
 MAX_APIARY_COUNT = 20
+
+
+class UpdateResult(NamedTuple):
+    is_cell_changed: bool
 
 
 def load_apiaries(session: Session, user_id: UUID) -> Sequence[Apiary]:
@@ -70,9 +75,10 @@ def create_apiary(
 
 
 def update_apiary(
-    session: Session, apiaries: Sequence[Apiary], apiary: Apiary, body: ApiaryUpdate, now: datetime
-) -> None:
+    session: Session, apiaries: Sequence[Apiary], apiary: Apiary, body: ApiaryFields, now: datetime
+) -> UpdateResult:
     """Apply `body` to `apiary`, one of `apiaries`, the result of `lock_apiaries`."""
+    previous_cell_id = apiary.cell_id
     if (body.lat, body.lon) != (apiary.lat, apiary.lon):
         apiary.cell_id = get_covering_cell_id(body.lat, body.lon)
         apiary.elevation_m = None
@@ -83,6 +89,7 @@ def update_apiary(
     elif "is_home" in body.model_fields_set:
         transfer_home(session, apiaries, apiary)
     session.flush()
+    return UpdateResult(is_cell_changed=apiary.cell_id != previous_cell_id)
 
 
 def delete_apiary(session: Session, apiaries: Sequence[Apiary], apiary: Apiary) -> None:

@@ -81,7 +81,10 @@ def compute_cell_curves(series: CellSeries, cell_indexes: IntArray) -> FloatArra
 def _compute_site_curves(weather: CellWeather, sites: Sites, cell_curves: FloatArray) -> FloatArray:
     """Return `cell_curves`, replaced for each site that has an elevation."""
     has_elevation = ~np.isnan(sites.elevations_m)
-    cell_indexes, elevations_m = sites.cell_indexes[has_elevation], sites.elevations_m[has_elevation]
+    cell_indexes, elevations_m = (
+        sites.cell_indexes[has_elevation],
+        sites.elevations_m[has_elevation],
+    )
     site_curves = cell_curves.astype(float)
     site_curves[has_elevation] = _complete_curves(
         weather.series,

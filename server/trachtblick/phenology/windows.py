@@ -33,9 +33,7 @@ def compute_half_widths(
     plant_variances = PLANT_ERRORS_DAYS**2 * (1 + general_weights) / 2
     elevation_errors = ELEVATION_ERROR_DAYS_PER_M * elevation_spreads_m[:, None] * general_weights
     # A normal of fewer seasons is itself less certain.
-    normal_factors = (1 + 1 / np.maximum(normal_season_counts, 1)) / (
-        1 + 1 / NORMAL_SEASON_COUNT
-    )
+    normal_factors = (1 + 1 / np.maximum(normal_season_counts, 1)) / (1 + 1 / NORMAL_SEASON_COUNT)
     weather_variances = (
         WEATHER_ERROR_DAYS**2 * np.clip(lead_days, 0, MAX_LEAD_DAYS) * normal_factors[:, None]
     )

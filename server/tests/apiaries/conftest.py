@@ -1,0 +1,15 @@
+import pytest
+
+from tests.accounts.factories import create_auth_headers, create_user
+
+
+@pytest.fixture
+def user(session):
+    return create_user(session)
+
+
+@pytest.fixture
+def client(client, app, user):
+    """A client that is signed in as `user`."""
+    client.headers.update(create_auth_headers(app, user))
+    return client
