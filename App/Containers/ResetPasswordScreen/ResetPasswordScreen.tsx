@@ -1,7 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../Components/Button';
+import { FormTextField } from '../../Components/FormTextField';
 import { Screen } from '../../Components/Screen';
+import {
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
+} from '../../Stores/Account/AccountApi';
+import { MINIMUM_PASSWORD_LENGTH, resetPasswordSchema } from '../../Stores/Account/AccountForms';
+import { useAppDispatch } from '../../Stores/Hooks';
+import { signedIn } from '../../Stores/Session/SessionSlice';
+import { toastShown } from '../../Stores/Toast/ToastSlice';
+import type { RootStackParams } from '../Root/Routes';
+import { AccountErrorNotice } from '../Shared/AccountErrorNotice';
+import { CREDENTIAL_INPUTS } from '../Shared/CredentialInputs';
+import { ResendCodeButton } from '../Shared/ResendCodeButton';
+import { ScreenIntro } from '../Shared/ScreenIntro';
 
-export function ResetPasswordScreen(): ReactElement {
-  return <Screen title="ResetPassword">{null}</Screen>;
+export function ResetPasswordScreen({
+  route,
+}: NativeStackScreenProps<RootStackParams, 'ResetPassword'>): ReactElement {
+  const { email } = route.params;
+  const { t } = useTranslation('account');
+  const dispatch = useAppDispatch();
+  const [requestPasswordReset] = useRequestPasswordResetMutation();
+  const [resetPassword, passwordReset] = useResetPasswordMutation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(resetPasswordSchema),
+    defaultValues: { code: '', password: '' },
+  });
+
+  const submitPassword = handleSubmit(async ({ code, password }) => {
+    const { data } = await resetPassword({ email, code, password });
+    if (data) {
+      dispatch(signedIn(data));
+      dispatch(toastShown({ kind: 'success', message: t('reset.done') }));
+    }
+  });
+
+  return (
+    <Screen title={t('reset.title')}>
+      <ScreenIntro
+        icon="email-open-outline"
+        heading={t('reset.heading')}
+        message={t('reset.message', { email })}
+      />
+      <FormTextField
+        control={control}
+        name="code"
+        label={t('fields.code')}
+        {...CREDENTIAL_INPUTS.code}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('fields.newPassword')}
+        hint={t('fields.passwordHint', { length: MINIMUM_PASSWORD_LENGTH })}
+        enterKeyHint="go"
+        onSubmitEditing={() => submitPassword()}
+        {...CREDENTIAL_INPUTS.newPassword}
+      />
+      <AccountErrorNotice error={passwordReset.error} />
+      <Button
+        label={t('reset.submit')}
+        isLoading={passwordReset.isLoading}
+        onPress={submitPassword}
+      />
+      <ResendCodeButton sendCode={() => requestPasswordReset({ email })} />
+    </Screen>
+  );
 }

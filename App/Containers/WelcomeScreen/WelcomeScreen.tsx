@@ -1,7 +1,46 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen } from '../../Components/Screen';
+import { Notice } from '../../Components/Notice';
+import type { RootStackParams } from '../Root/Routes';
+import { LegalLinks } from '../Shared/LegalLinks';
+import { Hero } from './Hero';
+import { LoginForm } from './LoginForm';
+import { useStyles } from './WelcomeScreenStyle';
 
-export function WelcomeScreen(): ReactElement {
-  return <Screen title="Welcome">{null}</Screen>;
+// Keeps the password's error message and the sign-in button above the keyboard.
+const KEYBOARD_OFFSET = 104;
+
+/** The `email` parameter is the address that has just been registered. */
+export function WelcomeScreen({
+  route,
+}: NativeStackScreenProps<RootStackParams, 'Welcome'>): ReactElement {
+  const { t } = useTranslation('account');
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const registeredEmail = route.params?.email ?? '';
+  return (
+    <View style={[styles.screen, { paddingBottom: bottom }]}>
+      <View style={[styles.statusBar, { height: top }]} />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        <Hero />
+        <View style={styles.form}>
+          {!!registeredEmail && (
+            <Notice tone="success" icon="email-check-outline" message={t('welcome.registered')} />
+          )}
+          <LoginForm key={registeredEmail} initialEmail={registeredEmail} />
+          <LegalLinks note={t('welcome.promise')} />
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
+  );
 }

@@ -23,14 +23,15 @@ CODE_TEXTS = {
     CodePurpose.VERIFICATION: {
         Locale.DE: MailTexts(
             "Bestätige deine E-Mail-Adresse",
-            "Willkommen bei Trachtblick! Melde dich in der App an und gib diesen Code ein, "
-            "damit wir dir Trachtmeldungen per E-Mail schicken können. Er gilt 24 Stunden.",
+            "Willkommen bei Trachtblick! Melde dich in der App an und gib diesen Code in den "
+            "Einstellungen ein, damit wir dir Meldungen per E-Mail schicken können. "
+            "Er gilt 24 Stunden.",
             "Du hast dich nicht registriert? Dann kannst du diese E-Mail ignorieren.",
         ),
         Locale.EN: MailTexts(
             "Confirm your e-mail address",
-            "Welcome to Trachtblick! Sign in to the app and enter this code, so that we can "
-            "send you bloom alerts by e-mail. It is valid for 24 hours.",
+            "Welcome to Trachtblick! Sign in to the app and enter this code in Settings, so that "
+            "we can send you bloom alerts by e-mail. It is valid for 24 hours.",
             "You did not register? Then you can ignore this e-mail.",
         ),
     },
