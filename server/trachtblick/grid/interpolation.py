@@ -22,14 +22,11 @@ def interpolate_daily_values(
     Each day uses the MAX_STATION_COUNT nearest stations within SEARCH_RADIUS_M that have a value
     on that day. The result is NaN where fewer than MIN_STATION_COUNT do.
     """
-    result = np.full((len(target_positions), station_values.shape[1]), np.nan)
-    is_reported = ~np.isnan(station_values)
-    active_stations, active_days = is_reported.any(axis=1), is_reported.any(axis=0)
-    if active_stations.any():
-        neighbours, weights = _find_neighbours(station_positions[active_stations], target_positions)
-        values = station_values[np.ix_(active_stations, active_days)]
-        result[:, active_days] = _compute_weighted_means(values, neighbours, weights)
-    return result
+    is_active = ~np.isnan(station_values).all(axis=1)
+    if not is_active.any():
+        return np.full((len(target_positions), station_values.shape[1]), np.nan)
+    neighbours, weights = _find_neighbours(station_positions[is_active], target_positions)
+    return _compute_weighted_means(station_values[is_active], neighbours, weights)
 
 
 def _find_neighbours(
@@ -41,10 +38,13 @@ def _find_neighbours(
     """
     tree = KDTree(station_positions)
     in_range_counts = tree.query_ball_point(target_positions, SEARCH_RADIUS_M, return_length=True)
-    ranks = np.arange(max(in_range_counts.max(), 1))
-    distances, neighbours = tree.query(target_positions, k=ranks + 1)
-    weights = np.maximum(distances, MIN_DISTANCE_M) ** -DISTANCE_POWER
-    return neighbours, np.where(ranks < in_range_counts[:, None], weights, 0.0)
+    distances, neighbours = tree.query(
+        target_positions,
+        k=max(in_range_counts.max(), MAX_STATION_COUNT + 1),
+        # The bound is exclusive.
+        distance_upper_bound=np.nextafter(SEARCH_RADIUS_M, np.inf),
+    )
+    return neighbours, 1 / np.maximum(distances, MIN_DISTANCE_M) ** DISTANCE_POWER
 
 
 def _compute_weighted_means(
@@ -64,18 +64,18 @@ def _compute_weighted_means(
     station_counts = (nearest_weights > 0) @ is_reported.astype(np.uint8)
 
     # A more distant station counts only on the days on which a nearer one is missing.
-    targets, days = np.nonzero(station_counts < MAX_STATION_COUNT)
+    is_day_reported = is_reported.any(axis=0)
+    targets = np.arange(len(neighbours))
     for rank in range(MAX_STATION_COUNT, neighbours.shape[1]):
-        is_in_range = weights[:, rank][targets] > 0
-        targets, days = targets[is_in_range], days[is_in_range]
-        stations = neighbours[:, rank][targets]
-        is_used = is_reported[stations, days]
-        used_weights = weights[:, rank][targets] * is_used
-        value_sums[targets, days] += used_weights * values[stations, days]
-        weight_sums[targets, days] += used_weights
-        station_counts[targets, days] += is_used
-        is_incomplete = station_counts[targets, days] < MAX_STATION_COUNT
-        targets, days = targets[is_incomplete], days[is_incomplete]
+        targets = targets[weights[targets, rank] > 0]
+        is_incomplete = (station_counts[targets] < MAX_STATION_COUNT) & is_day_reported
+        stations, rank_weights = neighbours[targets, rank], weights[targets, rank]
+        is_used = is_incomplete & is_reported[stations]
+        station_counts[targets] += is_used
+        rows, days = np.divmod(np.flatnonzero(is_used), values.shape[1])
+        weight_sums[targets[rows], days] += rank_weights[rows]
+        value_sums[targets[rows], days] += rank_weights[rows] * values[stations[rows], days]
+        targets = targets[is_incomplete.any(axis=1)]
 
     weight_sums[station_counts < MIN_STATION_COUNT] = np.nan
-    return np.asarray(value_sums / weight_sums)
+    return np.asarray(np.divide(value_sums, weight_sums, out=value_sums))

@@ -17,7 +17,7 @@ from trachtblick.grid.freshness import get_due_date
 from trachtblick.grid.publication import PUBLICATION_TOPIC
 
 MAX_ENTRY_COUNT = 256
-GZIP_LEVEL = 5
+GZIP_LEVEL = 6
 
 BodyBuilder = Callable[[Session], ApiModel]
 

@@ -24,6 +24,9 @@ from trachtblick.grid.schemas import (
 )
 from trachtblick.grid.series import load_cell_series
 
+# Within 700 m of the cell's centre. Each further decimal adds 8 kB to the compressed grid.
+CENTRE_DECIMALS = 2
+
 
 def build_grid(session: Session, day: date, today: date) -> Grid:
     if day < today:
@@ -35,7 +38,13 @@ def build_grid(session: Session, day: date, today: date) -> Grid:
         date=day,
         observed_through=ObservedThrough.model_validate(load_observed_through(session)),
         cells=[
-            GridCellValue(cell_id=cell.id, lat=cell.lat, lon=cell.lon, gts=value, kind=kind)
+            GridCellValue(
+                cell_id=cell.id,
+                lat=round(cell.lat, CENTRE_DECIMALS),
+                lon=round(cell.lon, CENTRE_DECIMALS),
+                gts=value,
+                kind=kind,
+            )
             for cell, value in zip(CELLS, to_optional_floats(gts), strict=True)
         ],
     )

@@ -25,11 +25,19 @@ class CellMeans(NamedTuple):
     sea_level_means: FloatArray
 
 
-def interpolate_to_cells(stations: Stations, station_values: FloatArray) -> FloatArray:
-    """Return `[cell, day]` for `station_values[station, day]`."""
+def select_input_stations(
+    stations: Stations, station_values: FloatArray
+) -> tuple[FloatArray, FloatArray]:
+    """Return the projected positions and the values of the stations that the grid uses."""
     positions = project_coordinates(stations.lats, stations.lons)
     is_used = (stations.elevations_m <= MAX_STATION_ELEVATION_M) & np.isfinite(positions).all(-1)
-    return interpolate_daily_values(positions[is_used], station_values[is_used], CELL_CENTRES_M)
+    return positions[is_used], station_values[is_used]
+
+
+def interpolate_to_cells(stations: Stations, station_values: FloatArray) -> FloatArray:
+    """Return `[cell, day]` for `station_values[station, day]`."""
+    positions, values = select_input_stations(stations, station_values)
+    return interpolate_daily_values(positions, values, CELL_CENTRES_M)
 
 
 def interpolate_means(stations: Stations) -> CellMeans:

@@ -46,6 +46,7 @@ def fetch_binary_rows(session: Session, statement: str, **parameters: object) ->
     connection = _get_driver_connection(session)
     try:
         with connection.cursor(binary=True, row_factory=psycopg.rows.namedtuple_row) as cursor:
+            # The best plan depends on the number of cells, which a prepared plan ignores.
             return cursor.execute(statement, parameters, prepare=False).fetchall()
     except psycopg.OperationalError as error:
         session.connection().invalidate(error)
