@@ -1,0 +1,173 @@
+"""The evaluation of all alert rules, in one transaction per batch of apiaries."""
+
+from collections.abc import Iterator, Sequence
+from datetime import datetime
+from itertools import compress
+from typing import NamedTuple
+from uuid import UUID
+
+import numpy as np
+import polars as pl
+from numpy.typing import NDArray
+from sqlalchemy import Engine, func, text
+from sqlmodel import Session, col, select
+
+from trachtblick.alerts.conditions import evaluate_conditions
+from trachtblick.alerts.events import UserEvent, publish_user_event
+from trachtblick.alerts.models import AlertKind
+from trachtblick.apiaries.estimates import estimate_apiaries
+from trachtblick.apiaries.models import Apiary
+from trachtblick.core.clock import Clock, get_today
+from trachtblick.core.database import open_session
+from trachtblick.phenology.estimation import SiteEstimates
+from trachtblick.phenology.plants import PLANTS
+
+# Evaluation holds this advisory lock for a whole run, and dispatch for each of its transactions.
+ALERT_LOCK_KEY = func.hashtext("alerts")
+BATCH_CELL_COUNT = 100
+BATCH_APIARY_COUNT = 5000
+PLANT_IDS = [plant.id.value for plant in PLANTS]
+
+SEASON_COLUMNS = {
+    AlertKind.FORECAST: "last_forecast_season",
+    AlertKind.REACHED: "last_fired_season",
+    AlertKind.BLOOM: "last_bloom_season",
+}
+
+# FOR SHARE delays a concurrent move or deletion of an apiary until its batch is committed.
+LOCK_SITES = text("""
+    SELECT apiary.id, apiary.user_id, apiary.cell_id, apiary.elevation_m
+    FROM apiaries AS apiary JOIN users ON users.id = apiary.user_id
+    WHERE apiary.cell_id = ANY(:cell_ids) AND NOT users.is_demo
+    ORDER BY apiary.id
+    FOR SHARE OF apiary
+""")
+
+# One row per enabled rule that can still fire, with zero-based indexes and one flag per kind.
+SELECT_OPEN_RULES = text("""
+    SELECT
+        site.number - 1,
+        array_position(CAST(:plant_ids AS varchar[]), rule.plant_id) - 1,
+        coalesce(greatest(rule.last_forecast_season, rule.last_fired_season), 0) < :season,
+        coalesce(rule.last_fired_season, 0) < :season,
+        coalesce(rule.last_bloom_season, 0) < :season
+    FROM unnest(CAST(:apiary_ids AS uuid[])) WITH ORDINALITY AS site (id, number)
+    JOIN alert_rules AS rule ON rule.apiary_id = site.id
+    WHERE rule.enabled
+        AND least(coalesce(rule.last_fired_season, 0), coalesce(rule.last_bloom_season, 0))
+            < :season
+""")
+
+FIRE_ALERTS = """
+    WITH alert AS (
+        UPDATE alert_rules AS rule SET {season_column} = :season
+        FROM json_populate_recordset(NULL::notifications, CAST(:alerts AS json)) AS due
+        WHERE rule.apiary_id = due.apiary_id AND rule.plant_id = due.plant_id
+        RETURNING
+            due.apiary_id, due.plant_id, due.gts, due.threshold_date, due.earliest_bloom_date,
+            due.latest_bloom_date, rule.channels
+    )
+    INSERT INTO notifications (
+        apiary_id, plant_id, gts, threshold_date, earliest_bloom_date, latest_bloom_date, channels,
+        id, season, kind, is_superseded, created_at, dispatched_at
+    )
+    SELECT
+        alert.*, gen_random_uuid(), :season, :kind, false, :now,
+        CASE WHEN alert.channels = '{{inapp}}' THEN :now END
+    FROM alert
+    ON CONFLICT (apiary_id, plant_id, season, kind) WHERE NOT is_superseded DO NOTHING
+"""
+
+
+class Site(NamedTuple):
+    id: UUID
+    user_id: UUID
+    cell_id: str
+    elevation_m: float | None
+
+
+def evaluate_alerts(engine: Engine, clock: Clock) -> int:
+    """Create the notifications that are due and return their count.
+
+    Concurrent calls run in turn. A call that is interrupted keeps its committed batches, and the
+    next call creates the rest.
+    """
+    notification_count = 0
+    with engine.begin() as lock_connection, open_session(engine) as session:
+        lock_connection.execute(select(func.pg_advisory_xact_lock(ALERT_LOCK_KEY)))
+        for cell_ids in _split_cells(session):
+            sites = [Site(*row) for row in session.execute(LOCK_SITES, {"cell_ids": cell_ids})]
+            if sites:
+                notification_count += _evaluate_sites(session, sites, clock)
+            session.commit()
+    return notification_count
+
+
+def _split_cells(session: Session) -> Iterator[list[str]]:
+    """Yield the cells that contain apiaries, in batches that bound the size of the arrays."""
+    statement = select(Apiary.cell_id, func.count()).group_by(col(Apiary.cell_id))
+    cell_ids: list[str] = []
+    apiary_count = 0
+    for cell_id, cell_apiary_count in session.exec(statement.order_by(col(Apiary.cell_id))).all():
+        cell_ids.append(cell_id)
+        apiary_count += cell_apiary_count
+        if len(cell_ids) >= BATCH_CELL_COUNT or apiary_count >= BATCH_APIARY_COUNT:
+            yield cell_ids
+            cell_ids, apiary_count = [], 0
+    if cell_ids:
+        yield cell_ids
+
+
+def _evaluate_sites(session: Session, sites: Sequence[Site], clock: Clock) -> int:
+    today = get_today(clock)
+    estimates = estimate_apiaries(session, sites, today)
+    open_masks = _load_open_masks(session, sites, today.year)
+    notification_count = 0
+    has_alert = np.zeros(len(sites), dtype=bool)
+    for kind, is_condition_met in evaluate_conditions(estimates, today).items():
+        is_due = is_condition_met & open_masks[kind]
+        if is_due.any():
+            alerts = _build_alert_rows(sites, estimates, is_due)
+            notification_count += _fire_alerts(session, kind, alerts, today.year, clock.get_now())
+            has_alert |= is_due.any(axis=1)
+    user_ids = (site.user_id for site in compress(sites, has_alert))
+    publish_user_event(session, UserEvent.INBOX, user_ids)
+    return notification_count
+
+
+def _load_open_masks(
+    session: Session, sites: Sequence[Site], season: int
+) -> dict[AlertKind, NDArray[np.bool_]]:
+    """Return, per kind, a [site, plant] mask that is true where an alert can still fire."""
+    apiary_ids = [site.id for site in sites]
+    parameters = {"apiary_ids": apiary_ids, "plant_ids": PLANT_IDS, "season": season}
+    rows = session.connection().execute(SELECT_OPEN_RULES, parameters)
+    rules = np.array([tuple(row) for row in rows], dtype=int).reshape(-1, 2 + len(AlertKind))
+    masks = np.zeros((len(sites), len(PLANTS), len(AlertKind)), dtype=bool)
+    masks[rules[:, 0], rules[:, 1]] = rules[:, 2:]
+    return {kind: masks[:, :, index] for index, kind in enumerate(AlertKind)}
+
+
+def _build_alert_rows(
+    sites: Sequence[Site], estimates: SiteEstimates, is_due: NDArray[np.bool_]
+) -> pl.DataFrame:
+    site_indexes, plant_indexes = np.nonzero(is_due)
+    return pl.DataFrame(
+        {
+            "apiary_id": [str(sites[index].id) for index in site_indexes.tolist()],
+            "plant_id": pl.Series(PLANT_IDS).gather(plant_indexes),
+            "gts": estimates.current_gts[site_indexes].astype(float).round(1),
+            "threshold_date": estimates.threshold_dates[is_due],
+            "earliest_bloom_date": estimates.earliest_dates[is_due],
+            "latest_bloom_date": estimates.latest_dates[is_due],
+        },
+        nan_to_null=True,
+    )
+
+
+def _fire_alerts(
+    session: Session, kind: AlertKind, alerts: pl.DataFrame, season: int, now: datetime
+) -> int:
+    statement = text(FIRE_ALERTS.format(season_column=SEASON_COLUMNS[kind]))
+    parameters = {"alerts": alerts.write_json(), "season": season, "kind": kind.value, "now": now}
+    return session.connection().execute(statement, parameters).rowcount
