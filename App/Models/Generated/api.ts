@@ -430,6 +430,156 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/alerts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Alert Rules */
+        get: operations["get_alert_rules"];
+        /**
+         * Put Alert Rules
+         * @description Apply all of `updates` or none, and return all rules. Other rules are unchanged.
+         */
+        put: operations["put_alert_rules"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/inbox": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Inbox
+         * @description Return one page, newest first. The texts are in `locale`, by default the account's.
+         */
+        get: operations["get_inbox"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/inbox/read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark Inbox Read */
+        post: operations["mark_inbox_read"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/inbox/{notificationId}/read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark Inbox Item Read */
+        post: operations["mark_inbox_item_read"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/devices/{token}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Put Device */
+        put: operations["put_device"];
+        post?: never;
+        /** Delete Device */
+        delete: operations["delete_device"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/devices/{token}/pushes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Pending Pushes
+         * @description Return the unacknowledged pushes, oldest first. An unknown device has none.
+         */
+        get: operations["get_pending_pushes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/devices/{token}/pushes/{pushId}/acknowledge": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Acknowledge Pending Push */
+        post: operations["acknowledge_pending_push"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Stream Events
+         * @description Send `inbox` when the inbox may have changed and `push` when a push may be pending.
+         */
+        get: operations["stream_events"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/feedback": {
         parameters: {
             query?: never;
@@ -506,6 +656,39 @@ export interface components {
         AccountUpdate: {
             locale?: components["schemas"]["Locale"] | null;
             defaultChannel?: components["schemas"]["Channel"] | null;
+        };
+        /**
+         * AlertKind
+         * @enum {string}
+         */
+        AlertKind: "forecast" | "reached" | "bloom";
+        /** AlertRuleResponse */
+        AlertRuleResponse: {
+            /**
+             * Apiaryid
+             * Format: uuid
+             */
+            apiaryId: string;
+            plantId: components["schemas"]["PlantId"];
+            /** Enabled */
+            enabled: boolean;
+            /** Channels */
+            channels: components["schemas"]["Channel"][];
+            /** Lastfiredseason */
+            lastFiredSeason: number | null;
+        };
+        /** AlertRuleUpdate */
+        AlertRuleUpdate: {
+            /**
+             * Apiaryid
+             * Format: uuid
+             */
+            apiaryId: string;
+            plantId: components["schemas"]["PlantId"];
+            /** Enabled */
+            enabled: boolean;
+            /** Channels */
+            channels: components["schemas"]["Channel"][];
         };
         /** ApiaryCreate */
         ApiaryCreate: {
@@ -683,6 +866,25 @@ export interface components {
          * @enum {string}
          */
         Channel: "push" | "email" | "inapp";
+        /** Delivery */
+        Delivery: {
+            channel: components["schemas"]["Channel"];
+            status: components["schemas"]["DeliveryStatus"];
+        };
+        /**
+         * DeliveryStatus
+         * @enum {string}
+         */
+        DeliveryStatus: "queued" | "sent" | "failed";
+        /**
+         * DevicePlatform
+         * @enum {string}
+         */
+        DevicePlatform: "ios" | "android";
+        /** DeviceRegistration */
+        DeviceRegistration: {
+            platform: components["schemas"]["DevicePlatform"];
+        };
         /** ErrorResponse */
         ErrorResponse: {
             /** Code */
@@ -785,6 +987,50 @@ export interface components {
             /** Email */
             email: string | null;
         };
+        /** InboxItem */
+        InboxItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /**
+             * Apiaryid
+             * Format: uuid
+             */
+            apiaryId: string;
+            plantId: components["schemas"]["PlantId"];
+            kind: components["schemas"]["AlertKind"];
+            /** Gts */
+            gts: number | null;
+            /** Title */
+            title: string;
+            /** Body */
+            body: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Readat */
+            readAt: string | null;
+            /** Deliveries */
+            deliveries: components["schemas"]["Delivery"][];
+        };
+        /** InboxPage */
+        InboxPage: {
+            /** Items */
+            items: components["schemas"]["InboxItem"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+            /** Unreadcount */
+            unreadCount: number;
+        };
         /**
          * Locale
          * @enum {string}
@@ -837,6 +1083,28 @@ export interface components {
             AT: string | null;
             /** Ch */
             CH: string | null;
+        };
+        /** PendingPush */
+        PendingPush: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Title */
+            title: string;
+            /** Body */
+            body: string;
+            /**
+             * Apiaryid
+             * Format: uuid
+             */
+            apiaryId: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
         };
         /**
          * PlantId
@@ -957,6 +1225,9 @@ export interface components {
 }
 export type AccountExport = components['schemas']['AccountExport'];
 export type AccountUpdate = components['schemas']['AccountUpdate'];
+export type AlertKind = components['schemas']['AlertKind'];
+export type AlertRuleResponse = components['schemas']['AlertRuleResponse'];
+export type AlertRuleUpdate = components['schemas']['AlertRuleUpdate'];
 export type ApiaryCreate = components['schemas']['ApiaryCreate'];
 export type ApiaryResponse = components['schemas']['ApiaryResponse'];
 export type ApiaryUpdate = components['schemas']['ApiaryUpdate'];
@@ -966,6 +1237,10 @@ export type BloomRecordResponse = components['schemas']['BloomRecordResponse'];
 export type BloomRecordUpdate = components['schemas']['BloomRecordUpdate'];
 export type BloomWindow = components['schemas']['BloomWindow'];
 export type Channel = components['schemas']['Channel'];
+export type Delivery = components['schemas']['Delivery'];
+export type DeliveryStatus = components['schemas']['DeliveryStatus'];
+export type DevicePlatform = components['schemas']['DevicePlatform'];
+export type DeviceRegistration = components['schemas']['DeviceRegistration'];
 export type ErrorResponse = components['schemas']['ErrorResponse'];
 export type FeedbackRequest = components['schemas']['FeedbackRequest'];
 export type ForecastDay = components['schemas']['ForecastDay'];
@@ -977,12 +1252,15 @@ export type GridHistory = components['schemas']['GridHistory'];
 export type GridOutlook = components['schemas']['GridOutlook'];
 export type GtsKind = components['schemas']['GtsKind'];
 export type Imprint = components['schemas']['Imprint'];
+export type InboxItem = components['schemas']['InboxItem'];
+export type InboxPage = components['schemas']['InboxPage'];
 export type Locale = components['schemas']['Locale'];
 export type LoginRequest = components['schemas']['LoginRequest'];
 export type NormalBand = components['schemas']['NormalBand'];
 export type NormalLayer = components['schemas']['NormalLayer'];
 export type NormalLayerDay = components['schemas']['NormalLayerDay'];
 export type ObservedThrough = components['schemas']['ObservedThrough'];
+export type PendingPush = components['schemas']['PendingPush'];
 export type PlantId = components['schemas']['PlantId'];
 export type PlantOutlook = components['schemas']['PlantOutlook'];
 export type RegistrationRequest = components['schemas']['RegistrationRequest'];
@@ -1856,6 +2134,306 @@ export interface operations {
         responses: {
             /** @description Successful Response */
             204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_alert_rules: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AlertRuleResponse"][];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    put_alert_rules: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AlertRuleUpdate"][];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AlertRuleResponse"][];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_inbox: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                locale?: components["schemas"]["Locale"] | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InboxPage"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    mark_inbox_read: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    mark_inbox_item_read: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                notificationId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    put_device: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                token: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DeviceRegistration"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_device: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                token: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_pending_pushes: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                token: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PendingPush"][];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    acknowledge_pending_push: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                token: string;
+                pushId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    stream_events: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
                 headers: {
                     [name: string]: unknown;
                 };
