@@ -6,6 +6,7 @@ from fastapi.testclient import TestClient
 
 from dev.clock import FixedClock
 from dev.databases import create_database, drop_database
+from dev.language_model import CannedLanguageModel
 from trachtblick.api import create_app
 from trachtblick.core.clock import LOCAL_TIME_ZONE
 from trachtblick.core.database import create_database_engine, open_session
@@ -53,7 +54,7 @@ def settings(engine, migrated_database_url):
 
 @pytest.fixture
 def app(settings, clock):
-    return create_app(settings, clock)
+    return create_app(settings, clock, CannedLanguageModel())
 
 
 @pytest.fixture

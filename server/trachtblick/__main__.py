@@ -1,3 +1,4 @@
-from trachtblick.cli import cli
+from trachtblick.cli import main
 
-cli()
+if __name__ == "__main__":
+    main()

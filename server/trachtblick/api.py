@@ -10,7 +10,9 @@ from fastapi.middleware.gzip import GZipMiddleware
 from trachtblick.accounts.router import router as accounts_router
 from trachtblick.alerts.router import router as alerts_router
 from trachtblick.apiaries.router import router as apiaries_router
+from trachtblick.assistant.language_model import LanguageModel
 from trachtblick.assistant.router import router as assistant_router
+from trachtblick.core.body_limit import BodyLimitMiddleware
 from trachtblick.core.clock import Clock
 from trachtblick.core.context import AppContext
 from trachtblick.core.errors import register_error_handlers
@@ -39,7 +41,9 @@ ROUTERS = (
 )
 
 
-def create_app(settings: Settings, clock: Clock) -> FastAPI:
+def create_app(
+    settings: Settings, clock: Clock, language_model: LanguageModel | None = None
+) -> FastAPI:
     context = AppContext(settings, clock)
 
     @asynccontextmanager
@@ -61,6 +65,8 @@ def create_app(settings: Settings, clock: Clock) -> FastAPI:
         redoc_url=None,
     )
     app.state.context = context
+    app.state.language_model = language_model
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     register_error_handlers(app)
     for router in ROUTERS:

@@ -1,6 +1,9 @@
 """Connections to PostgreSQL."""
 
-from sqlalchemy import Engine, create_engine, make_url
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from sqlalchemy import Engine, create_engine, func, make_url, select
 from sqlmodel import Session
 
 POOL_SIZE = 12
@@ -22,3 +25,14 @@ def create_database_engine(database_url: str) -> Engine:
 def open_session(engine: Engine) -> Session:
     """Open a session whose objects stay readable after a commit."""
     return Session(engine, expire_on_commit=False)
+
+
+@contextmanager
+def hold_advisory_lock(engine: Engine, name: str) -> Iterator[None]:
+    """Wait for the lock `name` and hold it across transactions. A crash releases it."""
+    with engine.connect() as connection:
+        # A detached connection is closed instead of pooled, which releases its lock.
+        connection.detach()
+        connection.execute(select(func.pg_advisory_lock(func.hashtext(name))))
+        connection.commit()
+        yield

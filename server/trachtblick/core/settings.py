@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -27,3 +27,13 @@ class Settings(DatabaseSettings):
     imprint_address: str | None = None
     imprint_email: str | None = None
     assistant_global_daily_limit: Annotated[int, Field(ge=0)] = 2000
+
+
+def format_settings_error(error: ValidationError) -> str:
+    """Return one line per missing or invalid variable, without its value."""
+    lines = []
+    for detail in error.errors():
+        name = str(detail["loc"][0]).upper() if detail["loc"] else error.title
+        is_missing = detail["type"] == "missing"
+        lines.append(f"{name} is not set." if is_missing else f"{name} is invalid: {detail['msg']}")
+    return "\n".join(lines)

@@ -1,0 +1,1 @@
+"""Weather sources that need no network."""
