@@ -631,6 +631,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Health
+         * @description 200 whenever the database answers: a replica with stale data can still serve it.
+         */
+        get: operations["get_health"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -866,6 +886,11 @@ export interface components {
          * @enum {string}
          */
         Channel: "push" | "email" | "inapp";
+        /**
+         * Country
+         * @enum {string}
+         */
+        Country: "DE" | "AT" | "CH";
         /** Delivery */
         Delivery: {
             channel: components["schemas"]["Channel"];
@@ -975,6 +1000,28 @@ export interface components {
          * @enum {string}
          */
         GtsKind: "observed" | "forecast";
+        /** HealthResponse */
+        HealthResponse: {
+            /**
+             * Today
+             * Format: date
+             */
+            today: string;
+            /** Observedthrough */
+            observedThrough: {
+                [key: string]: string | null;
+            };
+            /** Stalecountries */
+            staleCountries: components["schemas"]["Country"][];
+            /** Isstale */
+            isStale: boolean;
+            /** Publishedat */
+            publishedAt: string | null;
+            /** Feedsupdatedat */
+            feedsUpdatedAt: {
+                [key: string]: string;
+            };
+        };
         /**
          * Imprint
          * @description A field is null when the operator has not configured it.
@@ -1237,6 +1284,7 @@ export type BloomRecordResponse = components['schemas']['BloomRecordResponse'];
 export type BloomRecordUpdate = components['schemas']['BloomRecordUpdate'];
 export type BloomWindow = components['schemas']['BloomWindow'];
 export type Channel = components['schemas']['Channel'];
+export type Country = components['schemas']['Country'];
 export type Delivery = components['schemas']['Delivery'];
 export type DeliveryStatus = components['schemas']['DeliveryStatus'];
 export type DevicePlatform = components['schemas']['DevicePlatform'];
@@ -1251,6 +1299,7 @@ export type GridDay = components['schemas']['GridDay'];
 export type GridHistory = components['schemas']['GridHistory'];
 export type GridOutlook = components['schemas']['GridOutlook'];
 export type GtsKind = components['schemas']['GtsKind'];
+export type HealthResponse = components['schemas']['HealthResponse'];
 export type Imprint = components['schemas']['Imprint'];
 export type InboxItem = components['schemas']['InboxItem'];
 export type InboxPage = components['schemas']['InboxPage'];
@@ -2526,6 +2575,35 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Imprint"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_health: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HealthResponse"];
                 };
             };
             /** @description Client Error */
