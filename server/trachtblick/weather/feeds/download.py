@@ -14,7 +14,7 @@ from trachtblick.weather.providers import ProviderError
 
 ATTEMPT_COUNT = 3
 INITIAL_BACKOFF_SECONDS = 1
-MAXIMUM_WAIT_SECONDS = 60
+MAXIMUM_RETRY_AFTER_SECONDS = 60
 USER_AGENT = "Trachtblick"
 
 Result = TypeVar("Result")
@@ -28,6 +28,8 @@ class DownloadLimits:
     idle_timeout_seconds: float = 30
     total_timeout_seconds: float = 120
     rates: tuple[Rate, ...] = ()
+    # The longest wait for `rates` to permit a request.
+    rate_timeout_seconds: float = 10
 
 
 class UnavailableError(ProviderError):
@@ -93,7 +95,8 @@ class Downloader:
 
     def _fetch_once(self, path: str, parse: Callable[[bytes], Result], use_etag: bool) -> Result:
         label = f"{self._client.base_url.host}: {path.partition('?')[0]}"
-        if self._limiter and not self._limiter.try_acquire(timeout=MAXIMUM_WAIT_SECONDS):
+        rate_timeout_seconds = self._limits.rate_timeout_seconds
+        if self._limiter and not self._limiter.try_acquire(timeout=rate_timeout_seconds):
             raise ProviderError(f"{label}: the request quota is exhausted")
         cache_entry = self._cache.get(path) if use_etag else None
         headers = {"If-None-Match": cache_entry.etag} if cache_entry else {}
@@ -151,7 +154,7 @@ def _get_retry_after_seconds(response: httpx.Response) -> int | None:
 def _decide_retry(error: Exception) -> bool | float:
     """Return whether to retry with exponential backoff, or the delay that the service requested."""
     if isinstance(error, UnavailableError) and error.retry_after_seconds:
-        if error.retry_after_seconds > MAXIMUM_WAIT_SECONDS:
+        if error.retry_after_seconds > MAXIMUM_RETRY_AFTER_SECONDS:
             return False
         return float(error.retry_after_seconds)
     return isinstance(error, UnavailableError | InvalidContentError)
