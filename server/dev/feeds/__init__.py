@@ -1,0 +1,1 @@
+"""A loopback server and generated files in the formats of the weather services."""
