@@ -3,17 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { PLANT_ARTWORK } from '../Assets/Plants';
+import type { PlantId } from '../Models/Generated/api';
 
 interface PlantIllustrationProps {
-  plantId: keyof typeof PLANT_ARTWORK;
+  plantId: PlantId;
   size: number;
 }
 
 /** A decorative drawing on a disc. Screen readers skip it, so show the plant's name beside it. */
-export const PlantIllustration = memo(function PlantIllustration({
-  plantId,
-  size,
-}: PlantIllustrationProps) {
+export const PlantIllustration = memo(({ plantId, size }: PlantIllustrationProps) => {
   const { Drawing, backgroundColor } = PLANT_ARTWORK[plantId];
   return (
     <View

@@ -1,10 +1,11 @@
+import type { ReactElement } from 'react';
 import { G } from 'react-native-svg';
 
 import { Blades, Blossoms, Dots, type Placement, Stroke, createWhorl, pigments } from './Shapes';
 
 const FLOWER: Placement = [29, 35, 12];
 
-export function Apple() {
+export function Apple(): ReactElement {
   return (
     <G>
       <Blades

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { G } from 'react-native-svg';
 
 import { Blades, type Placement, Stroke, pigments } from './Shapes';
@@ -22,7 +23,7 @@ const FLOWERS: Placement[] = [
   [41, 47, 195],
 ];
 
-export function BlackLocust() {
+export function BlackLocust(): ReactElement {
   return (
     <G>
       <Stroke d="M6 10Q30 10 50 2" color={pigments.bark} width={2.6} />

@@ -1,10 +1,11 @@
+import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { Blossoms, Dots, pigments } from './Shapes';
 
 const BARK_COLOR = '#2B2433';
 
-export function Blackthorn() {
+export function Blackthorn(): ReactElement {
   return (
     <G>
       <Path

@@ -1,8 +1,9 @@
+import type { ReactElement } from 'react';
 import { G } from 'react-native-svg';
 
 import { Blades, Blossoms, Dots, Stroke, pigments } from './Shapes';
 
-export function Cherry() {
+export function Cherry(): ReactElement {
   return (
     <G>
       <Blades

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { Dots, type Placement, Rays, Stroke, createRing, createWhorl, pigments } from './Shapes';
@@ -5,7 +6,7 @@ import { Dots, type Placement, Rays, Stroke, createRing, createWhorl, pigments }
 const FLOWER: Placement = [32, 24];
 const LEAF = 'M0 0-3-8-7-8-3-13-8-15-3-19-6-23 0-30 6-23 3-19 8-15 3-13 7-8 3-8Z';
 
-export function Dandelion() {
+export function Dandelion(): ReactElement {
   return (
     <G>
       <Path d={LEAF} transform="translate(30 64) rotate(-43)" fill={pigments.darkGreen} />

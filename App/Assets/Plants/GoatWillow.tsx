@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { G } from 'react-native-svg';
 
 import { Blades, Dots, type Placement, Stroke, createRing, pigments } from './Shapes';
@@ -17,7 +18,7 @@ const SILVER_CATKINS: Placement[] = [
   [36, 20, 20],
 ];
 
-export function GoatWillow() {
+export function GoatWillow(): ReactElement {
   return (
     <G>
       <Stroke d="M25 64C29 48 33 34 36 19" color={pigments.bark} width={2.8} />

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { Blossoms, Stroke, pigments } from './Shapes';
@@ -5,7 +6,7 @@ import { Blossoms, Stroke, pigments } from './Shapes';
 const LEAF =
   'M0 0Q-11-6-12-14Q-8-15-4-12Q-9-17-8-21Q-5-21-3-19Q-4-25 0-27Q4-25 3-19Q5-21 8-21Q9-17 4-12Q8-15 12-14Q11-6 0 0Z';
 
-export function Hawthorn() {
+export function Hawthorn(): ReactElement {
   return (
     <G>
       <Path d={LEAF} transform="translate(31 56) rotate(-55)" fill={pigments.darkGreen} />

@@ -1,10 +1,11 @@
+import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { Blades, Rays, Stroke, pigments } from './Shapes';
 
 const CATKINS = 'M19 23C18 31 18 38 20 46M29 21C29 32 30 43 33 54M39 20C40 27 41 35 44 42';
 
-export function Hazel() {
+export function Hazel(): ReactElement {
   return (
     <G>
       <Stroke

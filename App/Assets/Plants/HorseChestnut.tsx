@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { G } from 'react-native-svg';
 
 import { Blades, Dots, type Placement, Stroke, createWhorl, pigments } from './Shapes';
@@ -19,7 +20,7 @@ const FLOWERS: Placement[] = [
   [38, 36, 45],
 ];
 
-export function HorseChestnut() {
+export function HorseChestnut(): ReactElement {
   return (
     <G>
       <Blades

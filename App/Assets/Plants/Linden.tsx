@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { Blades, Dots, type Placement, Stroke, createRing, createWhorl, pigments } from './Shapes';
@@ -8,7 +9,7 @@ const FLOWERS: Placement[] = [
   [52, 40, 40],
 ];
 
-export function Linden() {
+export function Linden(): ReactElement {
   return (
     <G>
       <Path

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { Blades, Dots, type Placement, Stroke, createWhorl, pigments } from './Shapes';
@@ -8,7 +9,7 @@ const FLOWERS: Placement[] = [
   [40, 44, 40],
 ];
 
-export function NorwayMaple() {
+export function NorwayMaple(): ReactElement {
   return (
     <G>
       <Path

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { G } from 'react-native-svg';
 
 import { Blades, Dots, type Placement, Stroke, createWhorl, pigments } from './Shapes';
@@ -10,7 +11,7 @@ const FLOWERS: Placement[] = [
   [48, 38, -10],
 ];
 
-export function Rapeseed() {
+export function Rapeseed(): ReactElement {
   return (
     <G>
       <Stroke

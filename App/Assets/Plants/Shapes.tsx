@@ -1,4 +1,5 @@
 /** Shapes that the plant drawings share. Coordinates are 0 to 64; angles are degrees clockwise from up. */
+import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 export const pigments = {
@@ -50,7 +51,7 @@ interface StrokeProps {
   width: number;
 }
 
-export function Stroke({ d, color, width }: StrokeProps) {
+export function Stroke({ d, color, width }: StrokeProps): ReactElement {
   return (
     <Path
       d={d}
@@ -69,7 +70,7 @@ interface DotsProps {
   color: string;
 }
 
-export function Dots({ at, radius, color }: DotsProps) {
+export function Dots({ at, radius, color }: DotsProps): ReactElement {
   const arc = `a${radius} ${radius} 0 1 0`;
   const circles = at.map(
     ([x, y]) => `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`,
@@ -94,7 +95,14 @@ interface BladesProps {
 }
 
 /** Petals or leaves, drawn as one path so that a list of illustrations has few native views. */
-export function Blades({ at, length, width, color, profile = 'pointed', veinColor }: BladesProps) {
+export function Blades({
+  at,
+  length,
+  width,
+  color,
+  profile = 'pointed',
+  veinColor,
+}: BladesProps): ReactElement {
   const [lower, upper] = BLADE_PROFILES[profile];
   const reach = width * 0.67;
   const outlines = at.map(base => {
@@ -118,7 +126,7 @@ interface RaysProps {
   color: string;
 }
 
-export function Rays({ at, length, width, color }: RaysProps) {
+export function Rays({ at, length, width, color }: RaysProps): ReactElement {
   const lines = at.map(base => `M${formatPoint(base, 0, 0)}L${formatPoint(base, 0, -length)}`);
   return <Stroke d={lines.join('')} color={color} width={width} />;
 }
@@ -136,7 +144,7 @@ export function Blossoms({
   radius,
   petalColor = pigments.white,
   antherColor = pigments.gold,
-}: BlossomsProps) {
+}: BlossomsProps): ReactElement {
   const stamenLength = radius * 0.42;
   const anthers = at.flatMap(center => createRing(center, 10, stamenLength));
   return (

@@ -1,10 +1,11 @@
+import type { ReactElement } from 'react';
 import { G } from 'react-native-svg';
 
 import { Blades, Dots, type Placement, Stroke, createRing, pigments } from './Shapes';
 
 const FLOWER: Placement = [32, 29];
 
-export function Sunflower() {
+export function Sunflower(): ReactElement {
   return (
     <G>
       <Stroke d="M32 64V40" color={pigments.darkGreen} width={3} />

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { Dots, type Placement, Rays, Stroke, createWhorl, pigments } from './Shapes';
@@ -7,7 +8,7 @@ const LEAF =
 const CATKINS = 'M32 40Q28 20 15 15M32 40Q31 20 28 7M32 40Q35 19 43 10M32 40Q41 24 53 21';
 const BUR: Placement = [32, 47];
 
-export function SweetChestnut() {
+export function SweetChestnut(): ReactElement {
   return (
     <G>
       <Path d={LEAF} transform="translate(32 46) rotate(-62)" fill={pigments.darkGreen} />

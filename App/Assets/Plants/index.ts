@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { PlantId } from '../../Models/Generated/api';
 import { Apple } from './Apple';
 import { BlackLocust } from './BlackLocust';
 import { Blackthorn } from './Blackthorn';
@@ -21,7 +22,7 @@ interface PlantArtwork {
   backgroundColor: string;
 }
 
-export const PLANT_ARTWORK = {
+export const PLANT_ARTWORK: Record<PlantId, PlantArtwork> = {
   hazel: { Drawing: Hazel, backgroundColor: '#C5DBE6' },
   goat_willow: { Drawing: GoatWillow, backgroundColor: '#6F9DBD' },
   blackthorn: { Drawing: Blackthorn, backgroundColor: '#8C8FC4' },
@@ -36,4 +37,4 @@ export const PLANT_ARTWORK = {
   linden: { Drawing: Linden, backgroundColor: '#8FB4A0' },
   sweet_chestnut: { Drawing: SweetChestnut, backgroundColor: '#C09468' },
   sunflower: { Drawing: Sunflower, backgroundColor: '#ABD6EC' },
-} satisfies Record<string, PlantArtwork>;
+};
