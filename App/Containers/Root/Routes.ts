@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { PlantId } from '../../Models/Generated/api';
+import type { ArticleId } from '../../Models/Knowledge';
 import type { Coordinates } from '../../Services/MapService';
 
 /** Screens inside the tabs. Each tab's stack has one first screen and all the others. */
@@ -14,7 +15,7 @@ export type TabStackParams = {
   ApiaryAlerts: { apiaryId: string };
   YearComparison: { apiaryId: string };
   Inbox: undefined;
-  KnowledgeArticle: { articleId: string };
+  KnowledgeArticle: { articleId: ArticleId };
   PlantProfile: { plantId: PlantId };
 };
 

@@ -580,6 +580,61 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/assistant": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Conversation */
+        get: operations["get_conversation"];
+        put?: never;
+        /**
+         * Ask Question
+         * @description Answer one question. No database connection is held during the model call.
+         */
+        post: operations["ask_question"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assistant/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete Conversation */
+        delete: operations["delete_conversation"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assistant/messages/{messageId}/report": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Report Answer */
+        post: operations["report_answer"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/feedback": {
         parameters: {
             query?: never;
@@ -709,6 +764,23 @@ export interface components {
             enabled: boolean;
             /** Channels */
             channels: components["schemas"]["Channel"][];
+        };
+        /** AnswerReportRequest */
+        AnswerReportRequest: {
+            /** Appversion */
+            appVersion: string;
+        };
+        /** AnswerResponse */
+        AnswerResponse: {
+            /** Answer */
+            answer: string;
+            /** Remainingquestioncount */
+            remainingQuestionCount: number;
+            /**
+             * Messages
+             * @description The stored question and its answer.
+             */
+            messages: components["schemas"]["ChatMessageResponse"][];
         };
         /** ApiaryCreate */
         ApiaryCreate: {
@@ -886,6 +958,41 @@ export interface components {
          * @enum {string}
          */
         Channel: "push" | "email" | "inapp";
+        /** ChatMessageResponse */
+        ChatMessageResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            role: components["schemas"]["ChatRole"];
+            /** Text */
+            text: string;
+            /** Isreported */
+            isReported: boolean;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /**
+         * ChatRole
+         * @enum {string}
+         */
+        ChatRole: "user" | "assistant";
+        /** ConversationResponse */
+        ConversationResponse: {
+            /** Isavailable */
+            isAvailable: boolean;
+            /** Remainingquestioncount */
+            remainingQuestionCount: number;
+            /**
+             * Messages
+             * @description Oldest first.
+             */
+            messages: components["schemas"]["ChatMessageResponse"][];
+        };
         /**
          * Country
          * @enum {string}
@@ -1178,6 +1285,11 @@ export interface components {
              */
             bloomSource: "estimate" | "calibrated" | "record";
         };
+        /** QuestionRequest */
+        QuestionRequest: {
+            /** Question */
+            question: string;
+        };
         /** RegistrationRequest */
         RegistrationRequest: {
             /** Email */
@@ -1275,6 +1387,8 @@ export type AccountUpdate = components['schemas']['AccountUpdate'];
 export type AlertKind = components['schemas']['AlertKind'];
 export type AlertRuleResponse = components['schemas']['AlertRuleResponse'];
 export type AlertRuleUpdate = components['schemas']['AlertRuleUpdate'];
+export type AnswerReportRequest = components['schemas']['AnswerReportRequest'];
+export type AnswerResponse = components['schemas']['AnswerResponse'];
 export type ApiaryCreate = components['schemas']['ApiaryCreate'];
 export type ApiaryResponse = components['schemas']['ApiaryResponse'];
 export type ApiaryUpdate = components['schemas']['ApiaryUpdate'];
@@ -1284,6 +1398,9 @@ export type BloomRecordResponse = components['schemas']['BloomRecordResponse'];
 export type BloomRecordUpdate = components['schemas']['BloomRecordUpdate'];
 export type BloomWindow = components['schemas']['BloomWindow'];
 export type Channel = components['schemas']['Channel'];
+export type ChatMessageResponse = components['schemas']['ChatMessageResponse'];
+export type ChatRole = components['schemas']['ChatRole'];
+export type ConversationResponse = components['schemas']['ConversationResponse'];
 export type Country = components['schemas']['Country'];
 export type Delivery = components['schemas']['Delivery'];
 export type DeliveryStatus = components['schemas']['DeliveryStatus'];
@@ -1312,6 +1429,7 @@ export type ObservedThrough = components['schemas']['ObservedThrough'];
 export type PendingPush = components['schemas']['PendingPush'];
 export type PlantId = components['schemas']['PlantId'];
 export type PlantOutlook = components['schemas']['PlantOutlook'];
+export type QuestionRequest = components['schemas']['QuestionRequest'];
 export type RegistrationRequest = components['schemas']['RegistrationRequest'];
 export type ResetPasswordRequest = components['schemas']['ResetPasswordRequest'];
 export type SeasonCurve = components['schemas']['SeasonCurve'];
@@ -2483,6 +2601,128 @@ export interface operations {
         responses: {
             /** @description Successful Response */
             200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_conversation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ConversationResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    ask_question: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["QuestionRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AnswerResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_conversation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    report_answer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                messageId: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AnswerReportRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
                 headers: {
                     [name: string]: unknown;
                 };
