@@ -1,5 +1,5 @@
-import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
+import { addYears } from 'date-fns/addYears';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -9,11 +9,17 @@ export type IsoDate = string;
 
 export const FIRST_SEASON = 2000;
 
-const LOCAL_TIME_ZONE = tz('Europe/Berlin');
+// Hermes lacks the Intl options that time zone libraries need, but it supports these.
+const LOCAL_DATE_FORMAT = new Intl.DateTimeFormat('de-DE', {
+  timeZone: 'Europe/Berlin',
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+});
 
 /** Returns the date in Europe/Berlin at `timestamp` (milliseconds since the epoch). */
 export function getLocalDate(timestamp: number): IsoDate {
-  return formatISO(timestamp, { representation: 'date', in: LOCAL_TIME_ZONE });
+  return LOCAL_DATE_FORMAT.format(timestamp).split('.').reverse().join('-');
 }
 
 export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
@@ -27,4 +33,14 @@ export function countDaysBetween(start: IsoDate, end: IsoDate): number {
 
 export function getSeason(date: IsoDate): number {
   return Number(date.slice(0, 4));
+}
+
+/** Returns the same calendar date in `season`; 29 February becomes 28 February if necessary. */
+export function moveToSeason(date: IsoDate, season: number): IsoDate {
+  return formatISO(addYears(parseISO(date), season - getSeason(date)), { representation: 'date' });
+}
+
+/** Returns the seasons from `lastSeason` back to the first one with data. */
+export function listSeasons(lastSeason: number): number[] {
+  return Array.from({ length: lastSeason - FIRST_SEASON + 1 }, (_, index) => lastSeason - index);
 }

@@ -34,7 +34,7 @@ export interface Formatter {
   /** "heute, 06:12", in the phone's time zone. */
   formatTimestamp(timestamp: number): string;
   formatNumber(value: number, maximumFractionDigits?: number): string;
-  /** A whole number, rounded down so that a threshold is never shown before it is reached. */
+  /** A whole number, or a dash without a value. */
   formatGts(gts: number | null): string;
 }
 
@@ -71,7 +71,7 @@ function createFormatter(language: Language): Formatter {
     },
     formatNumber: (value, maximumFractionDigits = 0) =>
       value.toLocaleString(language, { maximumFractionDigits }),
-    formatGts: gts => (gts === null ? '–' : String(Math.floor(gts))),
+    formatGts: gts => (gts === null ? '–' : String(Math.round(gts))),
   };
 }
 

@@ -4,6 +4,7 @@ import { api } from './Api/Api';
 import { apiCacheTransforms } from './Api/ApiCachePersistence';
 import { calendarSlice } from './Calendar/CalendarSlice';
 import { connectionSlice } from './Connection/ConnectionSlice';
+import { gridSlice } from './Grid/GridSlice';
 import { persistSlice } from './Persistence';
 import { sessionSlice } from './Session/SessionSlice';
 import { settingsSlice } from './Settings/SettingsSlice';
@@ -18,6 +19,7 @@ export const rootReducer = combineReducers({
   }),
   calendar: persistSlice('calendar', calendarSlice.reducer),
   connection: connectionSlice.reducer,
+  grid: persistSlice('grid', gridSlice.reducer),
   session: persistSlice('session', sessionSlice.reducer, {
     blacklist: ['accessToken', 'isRestored'],
   }),

@@ -3,3 +3,4 @@ export * from './Fonts';
 export * from './GtsRamp';
 export * from './Metrics';
 export * from './ThemeContext';
+export * from './MapColors';

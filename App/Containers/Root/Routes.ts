@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
 import type { PlantId } from '../../Models/Generated/api';
 import type { ArticleId } from '../../Models/Knowledge';
@@ -43,7 +43,7 @@ export type RootStackParams = {
 export type ScreenParams = RootStackParams & TabParams & TabStackParams;
 
 export interface ScreenProps<Name extends keyof ScreenParams> {
-  route: { params: ScreenParams[Name] };
+  route: RouteProp<ScreenParams, Name>;
 }
 
 declare global {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../Components/Notice';
-import type { IsoDate } from '../../Helpers/Dates';
+import { getLocalDate, type IsoDate } from '../../Helpers/Dates';
 import { useFormatter } from '../../Helpers/Formatter';
 import { selectIsOffline } from '../../Stores/Connection/ConnectionSlice';
 import { useAppSelector } from '../../Stores/Hooks';
@@ -31,7 +31,9 @@ export function DataNotice({ query, staleDate }: DataNoticeProps): ReactElement 
     return (
       <Notice
         icon="cloud-alert-outline"
-        message={t('notices.refreshFailed', { timestamp })}
+        message={t('notices.refreshFailed', {
+          date: formatDate(staleDate ?? getLocalDate(query.fulfilledTimeStamp)),
+        })}
         action={{ label: t('actions.retry'), onPress: query.refetch }}
       />
     );

@@ -6,7 +6,12 @@ type QueryState = CombinedState<EndpointDefinitions, string, 'api'>['queries'];
 
 // Android rejects an AsyncStorage value above about 2 MB, so the persisted cache is bounded.
 const MAXIMUM_PARAMETERIZED_QUERY_COUNT = 100;
-const UNPERSISTED_ENDPOINT_NAMES = ['getBloomLayer', 'getNormalLayer', 'getGridHistory'];
+const UNPERSISTED_ENDPOINT_NAMES = [
+  'getBloomLayer',
+  'getNormalLayer',
+  'getGridHistory',
+  'getCellOutlook',
+];
 
 /**
  * Keeps every query without arguments and the most recent ones with arguments. A query whose

@@ -1,0 +1,92 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../Components/AppText';
+import { Chip } from '../../Components/Chip';
+import { IconButton } from '../../Components/IconButton';
+import { OptionSheet } from '../../Components/OptionSheet';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  getSeason,
+  listSeasons,
+  moveToSeason,
+} from '../../Helpers/Dates';
+import { useFormatter } from '../../Helpers/Formatter';
+import { PANEL_FONT_SCALE, useStyles } from './MapScreenStyle';
+import { StepSlider } from './StepSlider';
+import type { HistoryPlayback } from './useHistoryPlayback';
+
+export function HistoryControls({ playback }: { playback: HistoryPlayback }): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const { formatDate } = useFormatter();
+  const [isChoosingSeason, setIsChoosingSeason] = useState(false);
+  const { date, lastDate, isPlaying, selectDate, togglePlayback } = playback;
+  const season = getSeason(date);
+  const seasonStart = `${season}-01-01`;
+  const seasonEnd = season === getSeason(lastDate) ? lastDate : `${season}-12-31`;
+
+  return (
+    <>
+      <View style={styles.historyRow}>
+        <IconButton
+          icon="chevron-left"
+          label={t('history.previousDay')}
+          isDisabled={date === seasonStart}
+          onPress={() => selectDate(addDaysToDate(date, -1))}
+        />
+        <AppText
+          variant="heading"
+          align="center"
+          maxFontSizeMultiplier={PANEL_FONT_SCALE}
+          style={styles.historyDate}
+        >
+          {formatDate(date, 'dayShortMonth')}
+        </AppText>
+        <IconButton
+          icon="chevron-right"
+          label={t('history.nextDay')}
+          isDisabled={date === seasonEnd}
+          onPress={() => selectDate(addDaysToDate(date, 1))}
+        />
+        <View style={styles.historySeason}>
+          <Chip
+            role="button"
+            label={String(season)}
+            accessibilityLabel={t('history.yearButton', { year: season })}
+            trailingIcon="chevron-down"
+            onPress={() => setIsChoosingSeason(true)}
+          />
+        </View>
+      </View>
+      <View style={styles.historyRow}>
+        <IconButton
+          icon={isPlaying ? 'pause-circle' : 'play-circle'}
+          size={38}
+          color="primaryStrong"
+          label={t(isPlaying ? 'history.pause' : 'history.play')}
+          onPress={togglePlayback}
+        />
+        <View style={styles.historySlider}>
+          <StepSlider
+            label={t('history.dateSlider')}
+            valueText={formatDate(date, 'dayMonthYear')}
+            index={countDaysBetween(seasonStart, date)}
+            maximumIndex={countDaysBetween(seasonStart, seasonEnd)}
+            onChange={index => selectDate(addDaysToDate(seasonStart, index))}
+          />
+        </View>
+      </View>
+      <OptionSheet
+        isVisible={isChoosingSeason}
+        title={t('history.chooseYear')}
+        options={listSeasons(getSeason(lastDate)).map(value => ({ value, label: String(value) }))}
+        selectedValue={season}
+        onSelect={value => selectDate(moveToSeason(date, value))}
+        onClose={() => setIsChoosingSeason(false)}
+      />
+    </>
+  );
+}
