@@ -1442,7 +1442,7 @@ export interface operations {
     get_grid: {
         parameters: {
             query?: {
-                date?: string | null;
+                date?: string;
             };
             header?: never;
             path?: never;

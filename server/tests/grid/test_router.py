@@ -192,3 +192,10 @@ def test_parameter_out_of_range_is_rejected(client, path):
 
 def test_unknown_cell_is_not_found(client):
     assert client.get("/cells/000_000/seasons/2020").status_code == 404
+
+
+def test_cached_grid_still_needs_a_token(client):
+    client.get("/grid")
+    del client.headers["Authorization"]
+
+    assert client.get("/grid").status_code == 401

@@ -2,6 +2,7 @@ from datetime import date, timedelta
 from typing import Annotated, TypeVar
 
 from fastapi import APIRouter, Depends, Query, Request, Response
+from fastapi.security import HTTPBearer
 
 from trachtblick.accounts.dependencies import provide_user_id
 from trachtblick.core.clock import get_today
@@ -27,9 +28,12 @@ FIRST_DATE = date(FIRST_SEASON, 1, 1)
 MAX_HISTORY_DAY_COUNT = 31
 MAX_HISTORY_STEP_DAYS = 31
 
+BEARER_SCHEME = HTTPBearer(auto_error=False)
+AUTHENTICATION = (Depends(provide_user_id),)
+
 Bound = TypeVar("Bound", int, date)
 
-router = APIRouter(tags=["grid"], dependencies=[Depends(provide_user_id)])
+router = APIRouter(tags=["grid"])
 
 
 def check_range(name: str, value: Bound, minimum: Bound, maximum: Bound) -> None:
@@ -37,20 +41,38 @@ def check_range(name: str, value: Bound, minimum: Bound, maximum: Bound) -> None
         raise ApiError(422, "invalid_request", f"{name} must be from {minimum} to {maximum}.")
 
 
-@router.get("/grid", response_model=Grid)
-async def get_grid(
-    request: Request, requested_day: Annotated[date | None, Query(alias="date")] = None
-) -> Response:
+def parse_date_parameter(request: Request, default: date) -> date:
+    text = request.query_params.get("date")
+    try:
+        return default if text is None else date.fromisoformat(text)
+    except ValueError:
+        raise ApiError(422, "invalid_request", "date must be a valid YYYY-MM-DD date.") from None
+
+
+# This route reads its token and its parameter itself and declares them for OpenAPI only, because
+# FastAPI's dependency resolution takes longer than the rest of a cached response.
+@router.get(
+    "/grid",
+    response_model=Grid,
+    openapi_extra={
+        "security": [{BEARER_SCHEME.scheme_name: []}],
+        "parameters": [
+            {"name": "date", "in": "query", "schema": {"type": "string", "format": "date"}}
+        ],
+    },
+)
+async def get_grid(request: Request) -> Response:
     """The GTS of all cells through `date`. Today, the default, is the latest observed sum."""
+    await provide_user_id(request, await BEARER_SCHEME(request))
     today = get_today(get_app_context(request).clock)
-    day = requested_day or today
+    day = parse_date_parameter(request, default=today)
     check_range("date", day, FIRST_DATE, today + timedelta(days=FORECAST_DAY_COUNT))
     return await get_cached_response(
         request, ("grid", day), lambda session: service.build_grid(session, day, today)
     )
 
 
-@router.get("/grid/outlook", response_model=GridOutlook)
+@router.get("/grid/outlook", response_model=GridOutlook, dependencies=AUTHENTICATION)
 async def get_grid_outlook(
     request: Request, today: TodayDependency, now: NowDependency
 ) -> Response:
@@ -60,7 +82,7 @@ async def get_grid_outlook(
     )
 
 
-@router.get("/grid/history", response_model=GridHistory)
+@router.get("/grid/history", response_model=GridHistory, dependencies=AUTHENTICATION)
 async def get_grid_history(
     request: Request,
     today: TodayDependency,
@@ -77,7 +99,7 @@ async def get_grid_history(
     )
 
 
-@router.get("/cells/{cellId}/seasons/{year}")
+@router.get("/cells/{cellId}/seasons/{year}", dependencies=AUTHENTICATION)
 def get_season_curve(
     cell_id: CellIdDependency, year: int, today: TodayDependency, session: SessionDependency
 ) -> SeasonCurve:
@@ -86,7 +108,7 @@ def get_season_curve(
     return SeasonCurve(daily_gts=to_optional_floats(load_observed_season(session, cell_id, year)))
 
 
-@router.get("/cells/{cellId}/normal")
+@router.get("/cells/{cellId}/normal", dependencies=AUTHENTICATION)
 def get_normal_band(
     cell_id: CellIdDependency,
     today: TodayDependency,
