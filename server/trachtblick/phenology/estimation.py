@@ -13,7 +13,7 @@ from trachtblick.phenology.curves import count_known_days, extend_with_normal, f
 from trachtblick.phenology.elevation import compute_normal_curves, compute_season_curves
 from trachtblick.phenology.plants import PLANTS
 from trachtblick.phenology.sites import CellWeather, Sites
-from trachtblick.phenology.windows import compute_half_widths
+from trachtblick.phenology.windows import WINDOW_SCALE, compute_half_widths
 
 DateArray = NDArray[np.datetime64]
 
@@ -36,8 +36,10 @@ class SiteEstimates:
     is_calibrated: BoolArray
 
 
-def estimate_sites(weather: CellWeather, sites: Sites) -> SiteEstimates:
-    """Estimate from observations, then the forecast, then the normal. Needs 15 kB per site."""
+def estimate_sites(
+    weather: CellWeather, sites: Sites, window_scale: float = WINDOW_SCALE
+) -> SiteEstimates:
+    """Estimate from observations, then the forecast, then the normal."""
     series, cell_indexes = weather.series, sites.cell_indexes
     known_day_counts = count_known_days(series.gts[cell_indexes])[:, None]
     cell_curves = compute_cell_curves(series, cell_indexes)
@@ -53,6 +55,7 @@ def estimate_sites(weather: CellWeather, sites: Sites) -> SiteEstimates:
             np.isnan(sites.elevations_m), np.nan_to_num(series.elevation_spreads_m[cell_indexes]), 0
         ),
         record_counts=record_counts,
+        scale=window_scale,
     )
 
     recorded_days = get_recorded_days(sites, series.season)
