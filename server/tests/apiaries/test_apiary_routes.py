@@ -3,10 +3,12 @@ from uuid import uuid4
 
 import pytest
 from sqlalchemy import event
+from sqlmodel import select, update
 
 from tests.accounts.factories import create_user
 from tests.apiaries.factories import BERN, KASSEL, create_apiary
 from tests.grid.factories import publish_uniform_weather
+from trachtblick.alerts.models import AlertRule
 
 
 def post_apiary(client, **fields):
@@ -236,3 +238,29 @@ def test_create_with_another_users_id_leaves_that_apiary_unchanged(client, sessi
 
     session.refresh(apiary)
     assert (response.status_code, apiary.name) == (404, "Original")
+
+
+def test_retried_create_leaves_one_rule_per_main_plant(client, session):
+    apiary_id = post_apiary(client).json()["id"]
+
+    post_apiary(client, id=apiary_id)
+
+    assert sorted(session.exec(select(AlertRule.plant_id))) == [
+        "black_locust",
+        "cherry",
+        "dandelion",
+        "goat_willow",
+        "linden",
+        "rapeseed",
+    ]
+
+
+@pytest.mark.parametrize(("position", "expected_season"), [(BERN, None), ({"lat": 51.301}, 2026)])
+def test_only_a_move_to_another_cell_resets_the_rules(client, session, position, expected_season):
+    apiary_id = post_apiary(client).json()["id"]
+    session.exec(update(AlertRule).values(last_fired_season=2026))
+    session.commit()
+
+    put_apiary(client, apiary_id, **position)
+
+    assert set(session.exec(select(AlertRule.last_fired_season))) == {expected_season}

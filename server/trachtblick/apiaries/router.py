@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 
 from trachtblick.accounts.dependencies import AuthenticatedUserId, WritableUser
+from trachtblick.alerts.rules import create_default_rules, reset_rules_after_move
 from trachtblick.apiaries import bloom_records, service
 from trachtblick.apiaries.estimates import build_apiary_responses
 from trachtblick.apiaries.schemas import (
@@ -63,8 +64,9 @@ def create_apiary(
     apiary = service.find_apiary(apiaries, body.id)
     if apiary is None:
         apiary = service.create_apiary(session, user.id, apiaries, body, now)
-    else:
-        service.update_apiary(session, apiaries, apiary, body, now)
+        create_default_rules(session, apiary, user, today)
+    elif service.update_apiary(session, apiaries, apiary, body, now).is_cell_changed:
+        reset_rules_after_move(session, apiary, today)
     session.commit()
     return build_apiary_responses(session, [apiary], weather_cache, now)[0]
 
@@ -81,7 +83,8 @@ def update_apiary(
 ) -> ApiaryResponse:
     apiaries = service.lock_apiaries(session, user.id)
     apiary = service.get_apiary(apiaries, apiary_id)
-    service.update_apiary(session, apiaries, apiary, body, now)
+    if service.update_apiary(session, apiaries, apiary, body, now).is_cell_changed:
+        reset_rules_after_move(session, apiary, today)
     session.commit()
     return build_apiary_responses(session, [apiary], weather_cache, now)[0]
 
