@@ -27,6 +27,7 @@ from dev.templates import copy_template, ensure_template
 from trachtblick.api import create_app
 from trachtblick.core.database import create_database_engine, open_session
 from trachtblick.core.settings import Settings
+from trachtblick.delivery.push_gateway import QueuePushGateway
 from trachtblick.jobs.worker import Worker, start_scheduler
 from trachtblick.mail.smtp import MailSettings, SmtpMailer
 from trachtblick.weather.station_files import StationFileError
@@ -84,7 +85,9 @@ def serve_scenario(
         prepare_database(engine, scenario)
 
         mailer = SmtpMailer(MailSettings())
-        worker = Worker(engine, settings, scenario.clock, scenario.providers, mailer)
+        worker = Worker(
+            engine, settings, scenario.clock, scenario.providers, mailer, QueuePushGateway()
+        )
         stack.callback(start_scheduler(worker).shutdown)
         app = create_app(settings, scenario.clock, CannedLanguageModel())
         app.include_router(create_dev_router(scenario, worker))

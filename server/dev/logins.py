@@ -7,6 +7,7 @@ from sqlmodel import Session, select
 
 from trachtblick.accounts.models import Locale, User
 from trachtblick.accounts.passwords import hash_password
+from trachtblick.alerts.rules import create_default_rules
 from trachtblick.apiaries.schemas import ApiaryCreate
 from trachtblick.apiaries.service import create_apiary, lock_apiaries
 from trachtblick.core.schemas import ApiModel
@@ -62,7 +63,8 @@ def create_account(session: Session, account: TestAccount, now: datetime) -> Use
     session.add(user)
     for name, lat, lon, elevation_m in SAMPLE_SITES[: account.apiary_count]:
         body = ApiaryCreate(name=name, lat=lat, lon=lon, elevation_m=elevation_m)
-        create_apiary(session, user.id, lock_apiaries(session, user.id), body, now)
+        apiary = create_apiary(session, user.id, lock_apiaries(session, user.id), body, now)
+        create_default_rules(session, apiary, user, now.date())
     session.commit()
     return user
 

@@ -7,6 +7,9 @@ from sqlalchemy import Engine, delete, func, select
 from sqlmodel import Session, SQLModel, col
 
 from dev.scenarios import Scenario
+from trachtblick.alerts.models import Notification
+from trachtblick.alerts.rules import reset_rules_after_move
+from trachtblick.apiaries.models import Apiary
 from trachtblick.core.clock import LOCAL_TIME_ZONE, get_today
 from trachtblick.core.database import open_session
 from trachtblick.grid.freshness import load_freshness
@@ -25,14 +28,18 @@ def prepare_database(engine: Engine, scenario: Scenario) -> None:
     today = get_today(scenario.clock)
     with open_session(engine) as session:
         published_at = load_freshness(session).published_at
+        is_rewind = published_at and published_at.astimezone(LOCAL_TIME_ZONE).date() > today
         if published_at is None:
             with Progress() as progress:
                 seasons = range(FIRST_SEASON, today.year + 1)
                 run_backfill(session, scenario.providers, seasons, scenario.clock, progress)
-        elif published_at.astimezone(LOCAL_TIME_ZONE).date() > today:
+        elif is_rewind:
             _rewind_weather(session, today)
         _resume_clock(session, scenario)
-    run_daily_job(engine, scenario.providers, scenario.clock)
+        session.commit()
+        run_daily_job(engine, scenario.providers, scenario.clock)
+        if is_rewind:
+            _rewind_alerts(session, scenario.clock.get_now())
 
 
 def _rewind_weather(session: Session, today: date) -> None:
@@ -42,6 +49,14 @@ def _rewind_weather(session: Session, today: date) -> None:
     session.exec(delete(ImportedArchive).where(col(ImportedArchive.archive_id) >= str(today.year)))
     session.exec(delete(StationForecastDay))
     session.exec(delete(FeedUpdate))
+    session.commit()
+
+
+def _rewind_alerts(session: Session, now: datetime) -> None:
+    """Delete the alerts of later days and let them fire again."""
+    session.exec(delete(Notification).where(col(Notification.created_at) > now))
+    for apiary in session.scalars(select(Apiary)).all():
+        reset_rules_after_move(session, apiary, now.date())
     session.commit()
 
 

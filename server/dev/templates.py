@@ -6,6 +6,8 @@ from contextlib import contextmanager
 from pathlib import Path
 from uuid import uuid4
 
+from sqlalchemy import delete
+
 from dev.databases import (
     create_database,
     drop_database,
@@ -15,6 +17,7 @@ from dev.databases import (
 )
 from dev.scenarios import create_sample_scenario
 from dev.seeding import prepare_database
+from trachtblick.accounts.models import User
 from trachtblick.core.database import create_database_engine, hold_advisory_lock
 
 TEMPLATE_PREFIX = "trachtblick_template_"
@@ -63,5 +66,8 @@ def _build_template(name: str) -> None:
     drop_database(build_name)
     engine = create_database_engine(create_database(build_name))
     prepare_database(engine, create_sample_scenario())
+    # The demo account depends on code outside SOURCE_PATTERNS, and its first login recreates it.
+    with engine.begin() as connection:
+        connection.execute(delete(User))
     engine.dispose()
     rename_database(build_name, name)

@@ -18,6 +18,7 @@ from trachtblick.core.context import AppContext
 from trachtblick.core.errors import register_error_handlers
 from trachtblick.core.schemas import ErrorResponse
 from trachtblick.core.settings import Settings
+from trachtblick.delivery.push_gateway import PushGateway, QueuePushGateway
 from trachtblick.delivery.router import router as delivery_router
 from trachtblick.demo.router import router as demo_router
 from trachtblick.feedback.router import router as feedback_router
@@ -42,7 +43,10 @@ ROUTERS = (
 
 
 def create_app(
-    settings: Settings, clock: Clock, language_model: LanguageModel | None = None
+    settings: Settings,
+    clock: Clock,
+    language_model: LanguageModel | None = None,
+    push_gateway: PushGateway | None = None,
 ) -> FastAPI:
     context = AppContext(settings, clock)
 
@@ -66,6 +70,7 @@ def create_app(
     )
     app.state.context = context
     app.state.language_model = language_model
+    app.state.push_gateway = push_gateway or QueuePushGateway()
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     register_error_handlers(app)

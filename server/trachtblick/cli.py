@@ -17,12 +17,14 @@ from rich.progress import Progress
 from sqlalchemy import Engine
 from sqlalchemy.exc import OperationalError
 
+from trachtblick.alerts.evaluation import evaluate_alerts
 from trachtblick.api import create_app
 from trachtblick.assistant.chat_completions import AssistantSettings, create_language_model
 from trachtblick.core.clock import SystemClock, get_today
 from trachtblick.core.database import create_database_engine, open_session
 from trachtblick.core.logs import create_logging_config
 from trachtblick.core.settings import DatabaseSettings, Settings, format_settings_error
+from trachtblick.delivery.push_gateway import QueuePushGateway
 from trachtblick.feedback.report import print_feedback
 from trachtblick.jobs.backfill import run_backfill
 from trachtblick.jobs.daily import run_daily_job
@@ -88,7 +90,8 @@ def run_worker() -> None:
     settings, mailer = Settings(), SmtpMailer(MailSettings())
     engine = connect_to_migrated_database()
     with open_national_providers() as providers:
-        scheduler = start_scheduler(Worker(engine, settings, SystemClock(), providers, mailer))
+        worker = Worker(engine, settings, SystemClock(), providers, mailer, QueuePushGateway())
+        scheduler = start_scheduler(worker)
         signal.signal(signal.SIGTERM, signal.default_int_handler)
         with suppress(KeyboardInterrupt):
             signal.pause()
@@ -141,6 +144,13 @@ def run_daily_job_now() -> None:
         outdated_feeds = run_daily_job(engine, providers, SystemClock(), is_forced=True)
     if outdated_feeds:
         sys.exit(f"Not up to date: {', '.join(outdated_feeds)}. The other feeds are published.")
+
+
+@cli.command("evaluate-alerts")
+def evaluate_alerts_now() -> None:
+    """Create the alerts that are due. The worker delivers them."""
+    alert_count = evaluate_alerts(connect_to_migrated_database(), SystemClock())
+    print(f"New alerts: {alert_count}")
 
 
 @cli.command("list-feedback")

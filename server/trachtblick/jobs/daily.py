@@ -12,8 +12,10 @@ from datetime import date, datetime, timedelta
 from sqlalchemy import Engine
 from sqlmodel import Session
 
+from trachtblick.alerts.evaluation import evaluate_alerts
 from trachtblick.core.clock import Clock, get_today
 from trachtblick.core.database import hold_advisory_lock, open_session
+from trachtblick.demo.sample_alerts import refresh_demo_account
 from trachtblick.grid.completeness import NETWORK_BY_COUNTRY
 from trachtblick.grid.freshness import load_observed_through
 from trachtblick.jobs.archives import import_archives, list_missing_archive_ids
@@ -63,6 +65,8 @@ def run_daily_job(
                 downloaded_feeds.add(FORECAST_FEED)
 
         publish_grid(session, sorted(seasons), clock.get_now(), providers.attribution)
+        evaluate_alerts(engine, clock)
+        refresh_demo_account(session, clock.get_now())
 
         updated_feeds = downloaded_feeds - _list_networks_without_yesterday(session, today)
         for feed in updated_feeds:

@@ -13,6 +13,8 @@ from trachtblick.accounts.cleanup import delete_expired_rows
 from trachtblick.core.clock import Clock
 from trachtblick.core.database import open_session
 from trachtblick.core.settings import Settings
+from trachtblick.delivery.dispatch import dispatch_alerts
+from trachtblick.delivery.push_gateway import PushGateway
 from trachtblick.jobs.daily import run_daily_job
 from trachtblick.jobs.providers import WeatherProviders
 from trachtblick.mail.mailer import Mailer
@@ -28,9 +30,13 @@ class Worker:
     clock: Clock
     providers: WeatherProviders
     mailer: Mailer
+    push_gateway: PushGateway
 
     def update_weather(self) -> None:
         run_daily_job(self.engine, self.providers, self.clock)
+
+    def deliver_alerts(self) -> None:
+        dispatch_alerts(self.engine, self.push_gateway, self.settings, self.clock)
 
     def send_mail(self) -> None:
         with open_session(self.engine) as session:
@@ -48,6 +54,7 @@ def start_scheduler(worker: Worker) -> BackgroundScheduler:
     )
     triggers: list[tuple[Callable[[], None], dict[str, object]]] = [
         (worker.update_weather, {"trigger": "cron", "minute": 0}),
+        (worker.deliver_alerts, {"trigger": "interval", "seconds": 10}),
         (worker.send_mail, {"trigger": "interval", "seconds": 1}),
         (worker.clean_up_tables, {"trigger": "interval", "minutes": 10}),
     ]
