@@ -19,7 +19,8 @@ from trachtblick.grid.storage import decode_arrays, fetch_binary_rows
 FORECAST_DAY_COUNT = 7
 OUTLOOK_DAY_COUNT = FORECAST_DAY_COUNT + 1
 
-# One statement, so that all arrays come from the same publication.
+# One statement, so that all arrays come from the same publication. A season without a row yet
+# takes the elevations of the previous one.
 SERIES_STATEMENT = """
     SELECT
         requested.ordinality,
@@ -40,6 +41,7 @@ SERIES_STATEMENT = """
         ON observed.cell_id = requested.cell_id AND observed.season = %(season)s
     LEFT JOIN cell_seasons AS previous
         ON previous.cell_id = requested.cell_id AND previous.season = %(season)s - 1
+        AND %(is_season_start)s
     LEFT JOIN cell_forecasts AS forecast
         ON forecast.cell_id = requested.cell_id AND %(is_forecast_used)s
     LEFT JOIN cell_normals AS normal
@@ -87,6 +89,7 @@ def load_cell_series(
             SERIES_STATEMENT,
             cell_ids=list(cell_ids),
             season=season,
+            is_season_start=get_day_index(as_of) <= MAX_GAP_DAYS,
             is_forecast_used=as_of == today,
         )
     )
