@@ -2,8 +2,11 @@
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../App/App';
+import { refreshInBackground } from '../App/BackgroundRefresh';
 import { createRuntime, type Runtime } from '../App/Runtime';
 import { createFakeDevice, createFakeServices, type FakeDevice } from './fakes/createFakeServices';
+import { PreviewMap } from './map/PreviewMap';
+import { WidgetPreview } from './WidgetPreview';
 
 declare global {
   interface Window {
@@ -17,6 +20,7 @@ window.fakeDevice = { ...createFakeDevice(), ...window.fakeDevice };
 
 window.runtime = createRuntime({
   ...createFakeServices(window.fakeDevice),
+  MapView: PreviewMap,
   secureStorage: {
     read: async name => localStorage.getItem(`keychain:${name}`),
     write: async (name, value) => localStorage.setItem(`keychain:${name}`, value),
@@ -33,4 +37,13 @@ window.runtime = createRuntime({
   },
 });
 
-createRoot(document.getElementById('root')!).render(<App runtime={window.runtime} />);
+window.runtime.services.backgroundTasks.schedule(() => refreshInBackground(window.runtime));
+
+const isWidgetShown = new URLSearchParams(location.search).has('widget');
+
+createRoot(document.getElementById('root')!).render(
+  <>
+    <App runtime={window.runtime} />
+    {isWidgetShown && <WidgetPreview device={window.fakeDevice} />}
+  </>,
+);

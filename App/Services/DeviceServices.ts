@@ -1,5 +1,7 @@
 /** The interfaces to the phone. An entry point passes their implementations to the app. */
+import type { WidgetEntry } from './Native/Specs/NativeHomeWidget';
 
+export type { WidgetEntry };
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 export type Unsubscribe = () => void;
 
@@ -27,6 +29,8 @@ export interface LocalNotification {
 export interface NotificationService {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
+  /** Opens the system settings, where a denied permission can be granted. */
+  openSettings(): Promise<void>;
   show(notification: LocalNotification): Promise<void>;
   /** Calls `listener` for each tapped notification, including one that launched the app. */
   subscribeToTaps(listener: (apiaryId: string | null) => void): Unsubscribe;
@@ -51,8 +55,8 @@ export interface BackgroundTaskService {
 }
 
 export interface WidgetService {
-  /** Hands a JSON snapshot to the home-screen widget; `null` clears it. */
-  setSnapshot(snapshotJson: string | null): Promise<void>;
+  /** Replaces the widget's entries, which are sorted by `startsAt`. An empty array clears it. */
+  setSnapshot(entries: readonly WidgetEntry[]): Promise<void>;
 }
 
 export interface SharedFile {

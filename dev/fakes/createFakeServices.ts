@@ -2,6 +2,7 @@ import type {
   LocalNotification,
   PermissionStatus,
   SharedFile,
+  WidgetEntry,
 } from '../../App/Services/DeviceServices';
 import type { Services } from '../../App/Services/Services';
 
@@ -15,7 +16,7 @@ export interface FakeDevice {
   position: { lat: number; lon: number; elevationM: number | null } | null;
   shownNotifications: LocalNotification[];
   sharedFiles: SharedFile[];
-  widgetSnapshotJson: string | null;
+  widgetSnapshot: readonly WidgetEntry[];
   tapNotification: (apiaryId: string | null) => void;
   runBackgroundTask: () => Promise<void>;
 }
@@ -28,7 +29,7 @@ export function createFakeDevice(): FakeDevice {
     position: { lat: 51.3127, lon: 9.4797, elevationM: 167 },
     shownNotifications: [],
     sharedFiles: [],
-    widgetSnapshotJson: null,
+    widgetSnapshot: [],
     tapNotification: () => {},
     runBackgroundTask: async () => {},
   };
@@ -62,6 +63,7 @@ export function createFakeServices(device: FakeDevice = createFakeDevice()): Ser
     },
     notifications: {
       ...createPermissionMethods(device, 'notificationPermission'),
+      openSettings: async () => {},
       show: async notification => {
         device.shownNotifications.push(notification);
       },
@@ -85,8 +87,8 @@ export function createFakeServices(device: FakeDevice = createFakeDevice()): Ser
       },
     },
     widget: {
-      setSnapshot: async snapshotJson => {
-        device.widgetSnapshotJson = snapshotJson;
+      setSnapshot: async entries => {
+        device.widgetSnapshot = entries;
       },
     },
     sharing: {
