@@ -1,5 +1,6 @@
 from datetime import UTC, date, datetime, timedelta
 
+import numpy as np
 from sqlmodel import select
 
 from tests.grid.factories import KASSEL_CELL_ID, publish_daily_means
@@ -38,11 +39,12 @@ def create_notification(session, apiary, **fields):
 
 
 def publish_gts(session, clock, gts, forecast_means_c=(), cell_ids=(KASSEL_CELL_ID,)):
-    """Publish a season that sums to `gts` through yesterday, in equal steps from 1 March."""
+    """Publish a season that sums to `gts` through yesterday, rising evenly from 1 March."""
     today = get_today(clock)
     first_date, march_date = date(today.year, 1, 1), date(today.year, 3, 1)
     warm_day_count = (today - march_date).days
-    means_c = [0] * (march_date - first_date).days + [gts / warm_day_count] * warm_day_count
+    sums = np.linspace(0, gts, warm_day_count + 1).round()
+    means_c = [0] * (march_date - first_date).days + np.diff(sums).tolist()
     publish_daily_means(session, clock.now, first_date, means_c, forecast_means_c, cell_ids)
 
 

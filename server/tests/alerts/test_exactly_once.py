@@ -79,8 +79,8 @@ def test_daily_runs_through_spring_fire_each_kind_once(engine, session, clock, a
     clock.now -= timedelta(days=30)
     publish_gts(session, clock, 10)
 
-    for mean_c in [12, 25, 8] * 11:
-        advance_day(session, clock, mean_c, forecast_means_c=[15] * 8)
+    for mean_c in [32, 37, 27] * 5:
+        advance_day(session, clock, mean_c, forecast_means_c=[25] * 8)
         evaluate_alerts(engine, clock)
 
     assert Counter(load_alerts(session)) == {

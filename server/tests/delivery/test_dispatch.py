@@ -2,15 +2,14 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from sqlalchemy import func
-from sqlmodel import select
 
 from dev.push_gateway import InMemoryPushGateway
 from tests.accounts.factories import create_user
 from tests.alerts.factories import create_notification
 from tests.apiaries.factories import create_apiary
 from tests.mail.fakes import InMemoryMailer
-from trachtblick.alerts.evaluation import ALERT_LOCK_KEY
+from trachtblick.alerts.evaluation import ALERT_LOCK_NAME
+from trachtblick.core.database import hold_advisory_lock
 from trachtblick.mail.outbox import send_pending_mail
 
 
@@ -118,11 +117,13 @@ def test_delivery_starts_at_0630_local_time(
     assert sent_counts == [0, 1]
 
 
-def test_dispatch_waits_for_a_running_evaluation(session, apiary, push_gateway, run_dispatch):
+def test_dispatch_waits_for_a_running_evaluation(
+    engine, session, apiary, push_gateway, run_dispatch
+):
     create_notification(session, apiary, channels=["push"])
-    session.exec(select(func.pg_advisory_xact_lock(ALERT_LOCK_KEY)))
 
-    run_dispatch()
+    with hold_advisory_lock(engine, ALERT_LOCK_NAME):
+        run_dispatch()
 
     assert push_gateway.sent == []
 

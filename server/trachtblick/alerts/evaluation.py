@@ -18,12 +18,12 @@ from trachtblick.alerts.models import AlertKind
 from trachtblick.apiaries.estimates import estimate_apiaries
 from trachtblick.apiaries.models import Apiary
 from trachtblick.core.clock import Clock, get_today
-from trachtblick.core.database import open_session
+from trachtblick.core.database import hold_advisory_lock, open_session
 from trachtblick.phenology.estimation import SiteEstimates
 from trachtblick.phenology.plants import PLANTS
 
 # Evaluation holds this advisory lock for a whole run, and dispatch for each of its transactions.
-ALERT_LOCK_KEY = func.hashtext("alerts")
+ALERT_LOCK_NAME = "alerts"
 BATCH_CELL_COUNT = 100
 BATCH_APIARY_COUNT = 5000
 PLANT_IDS = [plant.id.value for plant in PLANTS]
@@ -93,8 +93,7 @@ def evaluate_alerts(engine: Engine, clock: Clock) -> int:
     next call creates the rest.
     """
     notification_count = 0
-    with engine.begin() as lock_connection, open_session(engine) as session:
-        lock_connection.execute(select(func.pg_advisory_xact_lock(ALERT_LOCK_KEY)))
+    with hold_advisory_lock(engine, ALERT_LOCK_NAME), open_session(engine) as session:
         for cell_ids in _split_cells(session):
             sites = [Site(*row) for row in session.execute(LOCK_SITES, {"cell_ids": cell_ids})]
             if sites:

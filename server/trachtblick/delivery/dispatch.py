@@ -9,7 +9,7 @@ from sqlalchemy import Engine, func
 from sqlmodel import Session, col, select
 
 from trachtblick.accounts.models import Channel, User
-from trachtblick.alerts.evaluation import ALERT_LOCK_KEY
+from trachtblick.alerts.evaluation import ALERT_LOCK_NAME
 from trachtblick.alerts.events import UserEvent, publish_user_event
 from trachtblick.alerts.models import AlertKind, DeliveryStatus, Notification
 from trachtblick.alerts.texts import format_notification
@@ -25,6 +25,7 @@ from trachtblick.mail.outbox import enqueue_mail
 
 DELIVERY_TIME = time(6, 30)
 BATCH_NOTIFICATION_COUNT = 500
+TRY_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtext(ALERT_LOCK_NAME)))
 
 
 def dispatch_alerts(
@@ -37,7 +38,7 @@ def dispatch_alerts(
     while True:
         now = clock.get_now()
         with open_session(engine) as session, session.begin():
-            if not session.exec(select(func.pg_try_advisory_xact_lock(ALERT_LOCK_KEY))).one():
+            if not session.exec(TRY_LOCK).one():
                 return
             is_delivery_time = now.astimezone(LOCAL_TIME_ZONE).time() >= DELIVERY_TIME
             users = _lock_recipients(session) if is_delivery_time else []
