@@ -14,13 +14,13 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { PlantIllustration } from './PlantIllustration';
 
-const HEIGHT = 248;
+const HEIGHT = 264;
 const MARGIN = { top: 62, right: 6, bottom: 22 };
 const ILLUSTRATION_SIZE = 36;
 const MARKER_OFFSET = { x: -12, y: -26 };
 const NEW_YEAR = `${TYPICAL_YEAR}-01-01`;
 const MONTH_CENTERS = [1, 2, 3, 4, 5, 6].map(month => `${TYPICAL_YEAR}-0${month}-15`);
-const LAST_DAY_INDEX = 176;
+const LAST_DAY_INDEX = 172;
 
 const MARKERS = (['hazel', 'goat_willow', 'cherry', 'black_locust', 'linden'] as const).map(
   plantId => ({

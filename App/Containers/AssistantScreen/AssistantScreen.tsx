@@ -41,7 +41,7 @@ export function AssistantScreen(): ReactElement {
     return (
       <Screen title={t('title')} isTabRoot>
         <EmptyState
-          icon="chat-sleep-outline"
+          icon="chat-remove-outline"
           title={t('unavailable.title')}
           message={t('unavailable.message')}
           action={{ label: t('unavailable.action'), onPress: openKnowledge }}

@@ -83,7 +83,11 @@ export function Chat({ conversation, dataNotice }: ChatProps): ReactElement {
         <DeleteHistoryButton isDisabled={messages.length === 0} />
       </View>
       {messages.length > 0 || pendingExchange ? (
-        <MessageList messages={messages} pendingExchange={pendingExchange} />
+        <MessageList
+          messages={messages}
+          pendingExchange={pendingExchange}
+          latestRequestId={request.requestId}
+        />
       ) : (
         <Suggestions onSelect={submitQuestion} />
       )}

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { Icon } from '../../Components/Icon';
-import { Touchable } from '../../Components/Touchable';
+import { IconButton } from '../../Components/IconButton';
 import { useColors, useThemeName } from '../../Theme';
 import { useStyles } from './AssistantScreenStyle';
 
@@ -34,14 +33,13 @@ export function Composer({ draft, isSending, onChangeDraft, onSend }: ComposerPr
         onChangeText={onChangeDraft}
         style={styles.input}
       />
-      <Touchable
-        aria-label={t('send')}
-        disabled={isDisabled}
+      <IconButton
+        icon="send"
+        color="accentText"
+        label={t('send')}
+        isDisabled={isDisabled}
         onPress={onSend}
-        style={[styles.sendButton, isDisabled && styles.disabledSendButton]}
-      >
-        <Icon name="send" color={isDisabled ? 'textSecondary' : 'onPrimary'} />
-      </Touchable>
+      />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -18,15 +18,26 @@ interface MessageListProps {
   messages: ChatMessageResponse[];
   /** Shown below the newest message. */
   pendingExchange: ReactElement | null;
+  /** The list scrolls to its newest message when this changes. */
+  latestRequestId: string | undefined;
 }
 
-export function MessageList({ messages, pendingExchange }: MessageListProps): ReactElement {
+export function MessageList({
+  messages,
+  pendingExchange,
+  latestRequestId,
+}: MessageListProps): ReactElement {
   const { t } = useTranslation('assistant');
   const styles = useStyles();
   const { appVersion } = useServices().deviceInfo;
   const checkWriteAccess = useWriteGuard();
   const [reportAnswer, report] = useReportAnswerMutation();
   const [selectedAnswerId, setSelectedAnswerId] = useState<string | null>(null);
+  const listRef = useRef<FlatList<ChatMessageResponse>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [latestRequestId]);
 
   function closeReport(): void {
     setSelectedAnswerId(null);
@@ -43,6 +54,7 @@ export function MessageList({ messages, pendingExchange }: MessageListProps): Re
   return (
     <>
       <FlatList
+        ref={listRef}
         inverted
         data={[...messages].reverse()}
         keyboardDismissMode="on-drag"

@@ -1,18 +1,33 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
+import { AppText } from '../../Components/AppText';
 import { Card } from '../../Components/Card';
 import { Divider } from '../../Components/Divider';
 import { EmptyState } from '../../Components/EmptyState';
 import { ListRow } from '../../Components/ListRow';
 import { screenContentStyle } from '../../Components/Screen';
 
+// On a shorter screen the illustration would push the suggestions out of view.
+const MINIMUM_ILLUSTRATED_HEIGHT = 760;
+
 export function Suggestions({ onSelect }: { onSelect: (question: string) => void }): ReactElement {
   const { t } = useTranslation('assistant');
+  const isCompact = useWindowDimensions().height < MINIMUM_ILLUSTRATED_HEIGHT;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={screenContentStyle}>
-      <EmptyState icon="bee" title={t('intro.title')} message={t('intro.message')} />
+      {isCompact ? (
+        <AppText role="heading" variant="title">
+          {t('intro.title')}
+        </AppText>
+      ) : (
+        <EmptyState
+          icon="chat-question-outline"
+          title={t('intro.title')}
+          message={t('intro.message')}
+        />
+      )}
       <Card isList>
         {t('suggestions', { returnObjects: true }).map((question, index) => (
           <Fragment key={question}>
@@ -21,6 +36,11 @@ export function Suggestions({ onSelect }: { onSelect: (question: string) => void
           </Fragment>
         ))}
       </Card>
+      {isCompact && (
+        <AppText variant="secondary" color="textSecondary">
+          {t('intro.message')}
+        </AppText>
+      )}
     </ScrollView>
   );
 }

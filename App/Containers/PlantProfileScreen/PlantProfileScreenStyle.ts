@@ -1,6 +1,6 @@
 import { createStyles, spacing } from '../../Theme';
 
-const MARKER_SIZE = 20;
+export const MARKER_SIZE = 32;
 
 export const useStyles = createStyles(colors => ({
   hero: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.double },
@@ -9,23 +9,11 @@ export const useStyles = createStyles(colors => ({
   values: { flexDirection: 'row', gap: spacing.compact },
   value: { flex: 1, gap: 0 },
   task: { borderColor: colors.primaryTint, backgroundColor: colors.primaryTint },
-  track: {
-    height: 8,
-    marginTop: spacing.single,
-    borderRadius: 4,
-    backgroundColor: colors.primaryTint,
-  },
-  marker: {
-    position: 'absolute',
-    top: 4,
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    margin: -MARKER_SIZE / 2,
-    borderRadius: MARKER_SIZE / 2,
-    backgroundColor: colors.primaryStrong,
-  },
-  months: { flexDirection: 'row', marginTop: spacing.single },
-  fill: { flex: 1 },
+  marker: { width: MARKER_SIZE, marginLeft: -MARKER_SIZE / 2, alignItems: 'center' },
+  markerLine: { width: 2, height: spacing.single, backgroundColor: colors.primaryStrong },
+  months: { flexDirection: 'row', gap: 2 },
+  month: { flex: 1, paddingVertical: 6, backgroundColor: colors.background },
+  bloomMonth: { backgroundColor: colors.primaryTint },
   rating: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 2 },
   ratingLabel: { flexGrow: 1 },
   ratingText: { marginRight: spacing.single },

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 
 import { AppText } from '../../Components/AppText';
 import { Card } from '../../Components/Card';
+import { PlantIllustration } from '../../Components/PlantIllustration';
 import { useFormatter } from '../../Helpers/Formatter';
 import { getTypicalBloomDate, TYPICAL_YEAR } from '../../Helpers/KnowledgeContent';
 import type { Plant } from '../../Models/Plants';
-import { useStyles } from './PlantProfileScreenStyle';
+import { MARKER_SIZE, useStyles } from './PlantProfileScreenStyle';
 
 const MONTHS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -25,8 +26,9 @@ export function TypicalBloomCard({ plant }: { plant: Plant }): ReactElement {
         {t('profile.typicalDate', { date: formatDate(getTypicalBloomDate(plant)) })}
       </AppText>
       <View aria-hidden>
-        <View style={styles.track}>
-          <View style={[styles.marker, { left: `${(100 * elapsedMonths) / MONTHS.length}%` }]} />
+        <View style={[styles.marker, { left: `${(100 * elapsedMonths) / MONTHS.length}%` }]}>
+          <PlantIllustration plantId={plant.id} size={MARKER_SIZE} />
+          <View style={styles.markerLine} />
         </View>
         <View style={styles.months}>
           {MONTHS.map(month => (
@@ -35,7 +37,7 @@ export function TypicalBloomCard({ plant }: { plant: Plant }): ReactElement {
               variant={month === plant.typicalMonth ? 'captionStrong' : 'caption'}
               align="center"
               maxFontSizeMultiplier={1.2}
-              style={styles.fill}
+              style={[styles.month, month === plant.typicalMonth && styles.bloomMonth]}
             >
               {formatDate(`${TYPICAL_YEAR}-0${month}-01`, 'shortMonth')}
             </AppText>

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlmodel import Session, select
 
 from trachtblick.apiaries.models import Apiary
+from trachtblick.grid.schemas import to_optional_floats
 from trachtblick.grid.series import load_cell_series
 from trachtblick.phenology.plants import PLANTS
 
@@ -32,8 +33,9 @@ def load_home_gts(session: Session, user_id: UUID, today: date) -> int | None:
     ).first()
     if cell_id is None:
         return None
-    gts = load_cell_series(session, [cell_id], as_of=today, today=today).current_gts[0]
-    return None if math.isnan(gts) else math.floor(round(float(gts), 1))
+    series = load_cell_series(session, [cell_id], as_of=today, today=today)
+    [gts] = to_optional_floats(series.current_gts)
+    return None if gts is None else math.floor(gts)
 
 
 def build_instructions(home_gts: int | None) -> str:
