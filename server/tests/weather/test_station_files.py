@@ -40,6 +40,7 @@ SPREADSHEET_VARIANTS = {
     "title and empty rows": f"Daily means,,,\n\n{HEADER},,,\n{ROW}\n",
     "column order": "Date, Note, Network, Station_ID, Mean_Temperature_C\n2020-03-01,,DWD,433,-1.5",
     "midnight timestamp": HEADER + "dwd,00433,2020-03-01 00:00:00,-1.5\n",
+    "exponent": HEADER + "dwd,00433,2020-03-01,-1.5E+00\n",
     "repeated row": HEADER + ROW + ROW,
     "empty value": HEADER + ROW + "dwd,00433,2020-03-02,\n",
 }
@@ -76,6 +77,11 @@ def test_bad_row_is_reported_with_file_and_line(read_content, row, expected_caus
 def test_file_without_a_readable_header_names_the_required_format(read_content, content):
     with pytest.raises(StationFileError, match=r"no header line .* must be UTF-8 CSV"):
         read_content(content)
+
+
+def test_file_without_values_is_refused(read_content):
+    with pytest.raises(StationFileError, match="no value below the header"):
+        read_content(HEADER)
 
 
 def test_truncated_compressed_file_is_refused(read_content):

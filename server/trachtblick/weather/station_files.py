@@ -24,7 +24,7 @@ MAXIMUM_FILE_BYTES = 100_000_000
 DELIMITERS = ",;\t"
 DWD_STATION_ID_LENGTH = 5
 STATION_ID_PATTERN = re.compile(r"[\w.-]{1,32}", re.ASCII)
-NUMBER_PATTERN = re.compile(r"[+-]?(\d+([.,]\d*)?|[.,]\d+)", re.ASCII)
+NUMBER_PATTERN = re.compile(r"[+-]?(\d+([.,]\d*)?|[.,]\d+)([eE][+-]?\d\d?)?", re.ASCII)
 MIDNIGHT_SUFFIX = r"(?:[ T]0?0:00(?::00)?)?"
 DATE_PATTERNS = (
     re.compile(r"(?P<year>\d{4})[-/](?P<month>\d\d?)[-/](?P<day>\d\d?)" + MIDNIGHT_SUFFIX),
@@ -47,7 +47,8 @@ def list_observation_files(directory: Path) -> list[Path]:
 
 def read_stations(directory: Path) -> dict[StationKey, Position]:
     positions: dict[StationKey, Position] = {}
-    with _open_table(directory / STATIONS_FILE_NAME, STATION_COLUMNS) as rows:
+    path = directory / STATIONS_FILE_NAME
+    with _open_table(path, STATION_COLUMNS) as rows:
         for network, station_id, lat, lon, elevation_m in rows:
             key = _parse_station_key(network, station_id)
             position = Position(
@@ -57,6 +58,8 @@ def read_stations(directory: Path) -> dict[StationKey, Position]:
             )
             if positions.setdefault(key, position) != position:
                 raise ValueError(f"{key[0]} station {key[1]} is repeated with another position")
+    if not positions:
+        raise StationFileError(f"{path}: no station below the header")
     return positions
 
 
@@ -74,6 +77,8 @@ def read_observation_file(path: Path, positions: dict[StationKey, Position]) -> 
             mean_c = _parse_number("mean_temperature_c", mean_text)
             if means_by_station[key].setdefault(iso_date, mean_c) != mean_c:
                 raise ValueError(f"{key[0]} station {key[1]} has a second value for {iso_date}")
+    if not means_by_station:
+        raise StationFileError(f"{path}: no value below the header")
     return [
         StationSeries(
             *key,
@@ -152,7 +157,7 @@ def _parse_station_key(network_text: str, station_id: str) -> StationKey:
         raise ValueError(f"network {network_text!r} is not one of {', '.join(Network)}") from None
     station_id = station_id.strip().upper()
     if not STATION_ID_PATTERN.fullmatch(station_id):
-        raise ValueError(f"station_id {station_id!r} is not 1 to 32 letters or digits")
+        raise ValueError(f"station_id {station_id!r} is not 1 to 32 ASCII letters or digits")
     if network is Network.DWD:
         # Spreadsheets drop the leading zeros.
         station_id = station_id.zfill(DWD_STATION_ID_LENGTH)
