@@ -8,7 +8,7 @@ from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
-from sqlalchemy import delete, func, insert
+from sqlalchemy import delete, func, insert, inspect
 from sqlmodel import Session, col, select
 
 from trachtblick.weather.models import StationSeason
@@ -71,8 +71,11 @@ def store_observations(session: Session, station_series: Iterable[StationSeries]
 
 
 def load_observations(session: Session, season: int) -> SeasonObservations:
-    table = StationSeason.metadata.tables["station_seasons"]
-    statement = table.select().where(table.c.season == season).order_by(*table.primary_key)
+    statement = (
+        select(StationSeason)
+        .where(col(StationSeason.season) == season)
+        .order_by(*inspect(StationSeason).primary_key)
+    )
     rows = session.connection().execute(statement).all()
     shape = (len(rows), _count_days(season))
     means = np.frombuffer(b"".join(row.means for row in rows), MEAN_DTYPE).reshape(shape)

@@ -73,7 +73,7 @@ class MeteoswissProvider:
     def _fetch_latest_days(
         self, positions: dict[str, Position], quality: Quality, today: date, station_id: str
     ) -> StationSeries:
-        parse = partial(parse_daily_csv, first_date=date(today.year - 1, 1, 1))
+        parse = partial(parse_daily_csv, first_season=today.year - 1)
         means = self._downloader.fetch_file(_build_path(station_id, quality), parse, use_etag=True)
         yesterday = today - timedelta(days=1)
         position = positions[station_id]

@@ -4,9 +4,9 @@ import logging
 import re
 from datetime import date
 
-from trachtblick.weather.feeds.daily_means import FIRST_DATE, DailyMeans
+from trachtblick.weather.feeds.daily_means import DailyMeans
 from trachtblick.weather.feeds.formats import parse_temperature, read_columns
-from trachtblick.weather.providers import Position
+from trachtblick.weather.providers import FIRST_SEASON, Position
 
 ENCODING = "cp1252"
 STATION_COLUMNS = (
@@ -35,13 +35,15 @@ def parse_station_list(content: bytes) -> dict[str, Position]:
     return positions
 
 
-def parse_daily_csv(content: bytes, first_date: date = FIRST_DATE) -> DailyMeans:
-    """Return the daily means (`tre200d0`) from `first_date` on."""
+def parse_daily_csv(content: bytes, first_season: int = FIRST_SEASON) -> DailyMeans:
+    """Return the daily means (`tre200d0`) from `first_season` on."""
     means = {}
     rows = read_columns(content.decode(ENCODING), ";", ("reference_timestamp", "tre200d0"))
     for timestamp, mean_text in rows:
         # The format is `dd.mm.yyyy HH:MM`.
-        day = date(int(timestamp[6:10]), int(timestamp[3:5]), int(timestamp[:2]))
-        if day >= first_date:
-            means[day] = parse_temperature(mean_text)
+        year = int(timestamp[6:10])
+        if year >= first_season:
+            means[date(year, int(timestamp[3:5]), int(timestamp[:2]))] = parse_temperature(
+                mean_text
+            )
     return means
