@@ -11,6 +11,7 @@ from trachtblick.weather.providers import Position
 
 DWD_STATION_COUNT = 570
 DWD_RECENT_DAY_COUNT = 550
+CLOSED_STATION_FILE_NAME = "tageswerte_KL_99999_19500101_19861231_hist.zip"
 TEN_MINUTE_VALUES_PER_DAY = 144
 GEOSPHERE_STATION_COUNT = 291
 METEOSWISS_STATION_COUNT = 158
@@ -18,6 +19,7 @@ METEOSWISS_FIRST_DATE = date(1950, 1, 1)
 MOSMIX_REGION_STATION_COUNT = 3400
 MOSMIX_WORLD_STATION_COUNT = 2600
 MOSMIX_ELEMENT_COUNT = 40
+MOSMIX_RANDOM_ELEMENT_COUNT = 9
 MOSMIX_STEP_COUNT = 240
 
 # (south, west) and (north, east) corners.
@@ -46,6 +48,10 @@ def _publish_dwd(server: FeedServer, generator: np.random.Generator, yesterday: 
     positions = {f"{number:05}": position for number, position in enumerate(sites, start=1)}
     first_date = yesterday - timedelta(DWD_RECENT_DAY_COUNT)
     server.routes[dwd.TEN_MINUTE_STATION_LIST_PATH] = dwd.build_station_list(positions)
+    # A run in January reads this index to look for days that the recent files lack.
+    server.routes[dwd.HISTORICAL_DIRECTORY + CLOSED_STATION_FILE_NAME] = dwd.build_daily_zip(
+        {}, {first_date: sites[0]}
+    )
     for station_id, position in positions.items():
         means_c = _generate_means(generator, first_date, yesterday - timedelta(days=1))
         server.routes[dwd.get_recent_path(station_id)] = dwd.build_daily_zip(
@@ -92,11 +98,11 @@ def _generate_placemarks(generator: np.random.Generator) -> Iterator[str]:
         *_generate_positions(generator, REGION, MOSMIX_REGION_STATION_COUNT),
         *_generate_positions(generator, SOUTHERN_WORLD, MOSMIX_WORLD_STATION_COUNT),
     ]
-    # With four random elements among constant ones, the KMZ has about the real 37 MB.
+    # Random elements among constant ones give the KMZ about the real size of 37 MB.
     unused_elements = {
         f"E{index}": mosmix.format_values(
             generator.integers(0, 100, MOSMIX_STEP_COUNT).tolist()
-            if index < 4
+            if index < MOSMIX_RANDOM_ELEMENT_COUNT
             else [0] * MOSMIX_STEP_COUNT
         )
         for index in range(MOSMIX_ELEMENT_COUNT - 1)
