@@ -1,7 +1,7 @@
 """Bloom estimates for apiaries, with their elevations and bloom records."""
 
 from collections.abc import Sequence
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from typing import Protocol
 from uuid import UUID
 
@@ -54,7 +54,18 @@ def build_apiary_responses(
     today = now.astimezone(LOCAL_TIME_ZONE).date()
     weather = weather_cache.load_weather(session, today, sites.cell_indexes)
     return [
-        ApiaryResponse.model_validate(apiary.model_dump() | outlook)
+        {
+            "id": apiary.id,
+            "name": apiary.name,
+            "lat": apiary.lat,
+            "lon": apiary.lon,
+            "elevation_m": apiary.elevation_m,
+            "is_home": apiary.is_home,
+            "note": apiary.note,
+            "created_at": apiary.created_at.astimezone(UTC),
+            "updated_at": apiary.updated_at.astimezone(UTC),
+            **outlook,
+        }
         for apiary, outlook in zip(apiaries, build_site_outlooks(weather, sites, now), strict=True)
     ]
 

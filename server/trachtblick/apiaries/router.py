@@ -1,7 +1,8 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Response
+from pydantic import TypeAdapter
 
 from trachtblick.accounts.dependencies import AuthenticatedUserId, WritableUser
 from trachtblick.alerts.rules import create_default_rules, reset_rules_after_move
@@ -25,17 +26,22 @@ ApiaryId = Annotated[UUID, Path(alias="apiaryId")]
 PlantIdParameter = Annotated[PlantId, Path(alias="plantId")]
 Season = Annotated[int, Path(ge=FIRST_SEASON, le=9999)]
 
+APIARY_LIST_ADAPTER = TypeAdapter(list[ApiaryResponse])
 
-@router.get("")
+
+@router.get("", response_model=list[ApiaryResponse])
 def get_apiaries(
     user_id: AuthenticatedUserId,
     now: NowDependency,
     session: SessionDependency,
     weather_cache: WeatherCacheDependency,
-) -> list[ApiaryResponse]:
+) -> Response:
     """The user's apiaries with their outlooks, oldest first."""
     apiaries = service.load_apiaries(session, user_id)
-    return build_apiary_responses(session, apiaries, weather_cache, now)
+    body = build_apiary_responses(session, apiaries, weather_cache, now)
+    # Serialised here to skip FastAPI's validation, which costs as much as the estimates.
+    content = APIARY_LIST_ADAPTER.dump_json(body, by_alias=True)
+    return Response(content, media_type="application/json")
 
 
 @router.get("/{apiaryId}")

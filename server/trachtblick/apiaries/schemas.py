@@ -4,15 +4,11 @@ import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from trachtblick.core.schemas import ApiModel, UserText
 from trachtblick.phenology.plants import PlantId
 from trachtblick.phenology.schemas import ElevationM, SiteOutlook
-
-UtcDatetime = Annotated[
-    datetime.datetime, AfterValidator(lambda value: value.astimezone(datetime.UTC))
-]
 
 
 class ApiaryFields(ApiModel):
@@ -34,7 +30,9 @@ class ApiaryUpdate(ApiaryFields):
     """Omitted fields keep their values, except that a move clears an omitted elevation."""
 
 
-class ApiaryDetails(ApiModel):
+class ApiaryResponse(SiteOutlook):
+    """An apiary with the outlook for its position."""
+
     id: UUID
     name: str
     lat: float
@@ -42,12 +40,8 @@ class ApiaryDetails(ApiModel):
     elevation_m: float | None
     is_home: bool
     note: str | None
-    created_at: UtcDatetime
-    updated_at: UtcDatetime
-
-
-class ApiaryResponse(SiteOutlook, ApiaryDetails):
-    """An apiary with the outlook for its position."""
+    created_at: datetime.datetime
+    updated_at: datetime.datetime
 
 
 class BloomRecordUpdate(ApiModel):

@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session, col, select
 
@@ -17,6 +18,13 @@ from trachtblick.grid.cells import find_cell_id
 
 MAX_APIARY_COUNT = 20
 
+# Built once, because building a statement costs more than executing this one.
+APIARIES_STATEMENT = (
+    select(Apiary)
+    .where(Apiary.user_id == bindparam("user_id"))
+    .order_by(col(Apiary.created_at), col(Apiary.id))
+)
+
 
 class UpdateResult(NamedTuple):
     is_cell_changed: bool
@@ -24,8 +32,7 @@ class UpdateResult(NamedTuple):
 
 def load_apiaries(session: Session, user_id: UUID) -> Sequence[Apiary]:
     """Return the user's apiaries, oldest first."""
-    statement = select(Apiary).where(Apiary.user_id == user_id)
-    return session.exec(statement.order_by(col(Apiary.created_at), col(Apiary.id))).all()
+    return session.exec(APIARIES_STATEMENT, params={"user_id": user_id}).all()
 
 
 def lock_apiaries(session: Session, user_id: UUID) -> Sequence[Apiary]:

@@ -5,7 +5,7 @@ import numpy as np
 from trachtblick.grid.arrays import FloatArray, IntArray
 
 # Exceeds every GTS and every threshold.
-ROW_OFFSET = 100_000.0
+MAX_GTS = 100_000.0
 
 
 def count_known_days(curves: FloatArray) -> IntArray:
@@ -28,11 +28,12 @@ def extend_with_normal(curves: FloatArray, normal_curves: FloatArray) -> FloatAr
 def find_crossing_days(curves: FloatArray, targets: FloatArray) -> FloatArray:
     """Return the first day index on which each curve reaches each of `targets[site, target]`.
 
-    The result is NaN where the curve never does, or the target is NaN.
+    The result is NaN where its known days do not, or the target is NaN.
     """
     site_count, day_count = curves.shape
     rows = np.arange(site_count)[:, None]
-    # With an offset per row, all curves form one sorted array, which needs one binary search.
-    sorted_values = np.maximum.accumulate(np.fmax(curves, 0), axis=1) + rows * ROW_OFFSET
-    days = np.searchsorted(sorted_values.ravel(), targets + rows * ROW_OFFSET) - rows * day_count
-    return np.where(days < day_count, days, np.nan)
+    # With NaN as MAX_GTS and an offset per row, all curves form one sorted array.
+    offsets = rows * 2 * MAX_GTS
+    sorted_values = (np.fmin(curves, MAX_GTS) + offsets).ravel()
+    days = np.searchsorted(sorted_values, targets + offsets) - rows * day_count
+    return np.where(days < count_known_days(curves)[:, None], days, np.nan)

@@ -23,5 +23,4 @@ def compute_days_ahead(
     # The first midpoint at or above a value follows the day whose normal is nearest to it.
     midpoints = (normal_curves[:, :-1] + normal_curves[:, 1:]) / 2
     days_ahead = find_crossing_days(midpoints, values) - compared_days
-    has_normal = ~np.isnan(normal_curves[:, :1])
-    return np.where(has_normal & (compared_days >= 0), days_ahead, np.nan)
+    return np.where(compared_days >= 0, days_ahead, np.nan)

@@ -1,31 +1,25 @@
-"""Converts estimates to the fields of `SiteOutlook`.
-
-They are dictionaries, because one validation of a whole response is several times faster than
-constructing its hundreds of nested models.
-"""
+"""Converts estimates to response bodies."""
 
 from datetime import date, datetime, timedelta
-from typing import Any
 
 import numpy as np
 
+from trachtblick.grid.arrays import IntArray
 from trachtblick.grid.freshness import is_stale
 from trachtblick.grid.schemas import to_optional_floats, to_optional_ints
 from trachtblick.grid.series import FORECAST_DAY_COUNT, CellSeries
 from trachtblick.phenology.estimation import SiteEstimates, estimate_sites
 from trachtblick.phenology.normal_comparison import compute_days_ahead
 from trachtblick.phenology.plants import PLANTS, PlantId
+from trachtblick.phenology.schemas import ForecastDay, PlantOutlook, SiteOutlook
 from trachtblick.phenology.sites import CellWeather, Sites
-
-Fields = dict[str, Any]
 
 # From this spread of the surrounding stations' elevations, a site's own one is worth several days.
 HILLY_ELEVATION_SPREAD_M = 100
 
 
-def build_site_outlooks(weather: CellWeather, sites: Sites, now: datetime) -> list[Fields]:
+def build_site_outlooks(weather: CellWeather, sites: Sites, now: datetime) -> list[SiteOutlook]:
     series, cell_indexes = weather.series, sites.cell_indexes
-    plant_outlooks = build_plant_outlooks(estimate_sites(weather, sites), series.as_of)
     days_ahead = compute_days_ahead(
         series.gts[cell_indexes],
         series.normal_gts[cell_indexes],
@@ -41,22 +35,23 @@ def build_site_outlooks(weather: CellWeather, sites: Sites, now: datetime) -> li
             "is_stale": is_stale(series.observed_through[cell_index], now),
             "days_ahead_of_normal": site_days_ahead,
             "is_hilly": bool(series.elevation_spreads_m[cell_index] >= HILLY_ELEVATION_SPREAD_M),
-            "forecast": _build_forecast_days(series, cell_index),
+            "forecast": forecast,
             "plants": plants,
             "next_bloom_plant_id": _find_next_bloom(plants, series.as_of),
         }
-        for cell_index, gts, site_days_ahead, plants in zip(
+        for cell_index, gts, site_days_ahead, forecast, plants in zip(
             cell_indexes.tolist(),
             to_optional_floats(series.current_gts[cell_indexes]),
             to_optional_ints(days_ahead[:, 0]),
-            plant_outlooks,
+            _build_forecasts(series, cell_indexes),
+            build_plant_outlooks(estimate_sites(weather, sites), series.as_of),
             strict=True,
         )
     ]
 
 
-def build_plant_outlooks(estimates: SiteEstimates, as_of: date) -> list[list[Fields]]:
-    """Return the fields of `PlantOutlook` per site and plant."""
+def build_plant_outlooks(estimates: SiteEstimates, as_of: date) -> list[list[PlantOutlook]]:
+    """Return the outlooks per site and plant."""
     is_expected = estimates.threshold_dates <= np.datetime64(as_of) + FORECAST_DAY_COUNT
     statuses = np.select(
         [estimates.is_threshold_reached, is_expected], ["reached", "expected"], "later"
@@ -94,19 +89,24 @@ def build_plant_outlooks(estimates: SiteEstimates, as_of: date) -> list[list[Fie
     ]
 
 
-def _build_forecast_days(series: CellSeries, cell_index: int) -> list[Fields]:
-    """Return the 7 days after `series.as_of`."""
-    gts_values = to_optional_floats(series.outlook_gts[cell_index, 1:])
-    minima_c = to_optional_floats(series.outlook_minima[cell_index, 1:])
-    return [
-        {"date": series.as_of + timedelta(offset), "gts": gts, "minimum_temperature_c": minimum_c}
-        for offset, (gts, minimum_c) in enumerate(zip(gts_values, minima_c, strict=True), start=1)
+def _build_forecasts(series: CellSeries, cell_indexes: IntArray) -> list[list[ForecastDay]]:
+    """Return the 7 days after `series.as_of` per site."""
+    dates = [series.as_of + timedelta(days=index + 1) for index in range(FORECAST_DAY_COUNT)]
+    days: list[ForecastDay] = [
+        {"date": day, "gts": gts, "minimum_temperature_c": minimum_c}
+        for day, gts, minimum_c in zip(
+            dates * len(cell_indexes),
+            to_optional_floats(series.outlook_gts[cell_indexes, 1:].ravel()),
+            to_optional_floats(series.outlook_minima[cell_indexes, 1:].ravel()),
+            strict=True,
+        )
     ]
+    return [days[start : start + len(dates)] for start in range(0, len(days), len(dates))]
 
 
-def _find_next_bloom(plants: list[Fields], today: date) -> PlantId | None:
+def _find_next_bloom(plants: list[PlantOutlook], today: date) -> PlantId | None:
     """Return the plant with the nearest expected date from `today` on that is not yet recorded."""
-    upcoming_dates: dict[PlantId, date] = {
+    upcoming_dates = {
         plant["plant_id"]: window["expected_date"]
         for plant in plants
         if (window := plant["bloom_window"])

@@ -46,8 +46,7 @@ def get_cell_plants(
     else:
         site = create_single_site(0, elevation_m)
         weather = load_cell_weather(session, [cell_id], as_of, today)
-    [plants] = build_plant_outlooks(estimate_sites(weather, site), as_of)
-    return [PlantOutlook.model_validate(plant) for plant in plants]
+    return build_plant_outlooks(estimate_sites(weather, site), as_of)[0]
 
 
 @router.get("/cells/{cellId}/outlook")
@@ -61,8 +60,7 @@ def get_cell_outlook(
 ) -> SiteOutlook:
     site = create_single_site(CELL_INDEXES[cell_id], elevation_m)
     weather = weather_cache.load_weather(session, today, site.cell_indexes)
-    [outlook] = build_site_outlooks(weather, site, now)
-    return SiteOutlook.model_validate(outlook)
+    return build_site_outlooks(weather, site, now)[0]
 
 
 @router.get("/map-layers/bloom", response_model=BloomLayer)

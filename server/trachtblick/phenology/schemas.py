@@ -3,16 +3,24 @@
 import datetime
 from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import Field, with_config
+from typing_extensions import TypedDict
 
 from trachtblick.core.schemas import ApiModel
 from trachtblick.phenology.plants import PlantId
 
 # From below the lowest land point of the three countries to above their highest summit.
 ElevationM = Annotated[float, Field(ge=-100, le=4700)]
+ThresholdStatus = Literal["reached", "expected", "later"]
+BloomSource = Literal["estimate", "calibrated", "record"]
 
 
-class BloomWindow(ApiModel):
+@with_config(ApiModel.model_config)
+class ApiDict(TypedDict):
+    """An `ApiModel` that costs nothing to construct. 20 outlooks have 700 nested objects."""
+
+
+class BloomWindow(ApiDict):
     """The start of flowering. About 80% of real dates lie between the earliest and the latest."""
 
     earliest_date: datetime.date
@@ -20,31 +28,29 @@ class BloomWindow(ApiModel):
     latest_date: datetime.date
 
 
-class PlantOutlook(ApiModel):
+class PlantOutlook(ApiDict):
     plant_id: PlantId
     threshold_c: int
-    threshold_status: Literal["reached", "expected", "later"] = Field(
-        description="`expected` means within 7 days. `later` has a date if a normal exists."
-    )
+    threshold_status: Annotated[ThresholdStatus, Field(description="`expected` is within 7 days.")]
     threshold_date: datetime.date | None
     bloom_window: BloomWindow | None
-    bloom_source: Literal["estimate", "calibrated", "record"]
+    bloom_source: BloomSource
 
 
-class ForecastDay(ApiModel):
+class ForecastDay(ApiDict):
     date: datetime.date
     gts: float | None
     minimum_temperature_c: float | None
 
 
-class SiteOutlook(ApiModel):
+class SiteOutlook(ApiDict):
     cell_id: str
     today: datetime.date
     gts: float | None
     observed_through: datetime.date | None
     is_stale: bool
-    days_ahead_of_normal: int | None = Field(description="Negative when the season is late.")
-    is_hilly: bool = Field(description="Whether an elevation improves the bloom dates markedly.")
+    days_ahead_of_normal: Annotated[int | None, Field(description="Negative when behind.")]
+    is_hilly: Annotated[bool, Field(description="Whether an elevation improves the bloom dates.")]
     forecast: list[ForecastDay]
     plants: list[PlantOutlook]
     next_bloom_plant_id: PlantId | None
