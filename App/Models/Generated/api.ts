@@ -811,6 +811,34 @@ export interface components {
          * @description An apiary with the outlook for its position.
          */
         ApiaryResponse: {
+            /** Cellid */
+            cellId: string;
+            /**
+             * Today
+             * Format: date
+             */
+            today: string;
+            /** Gts */
+            gts: number | null;
+            /** Observedthrough */
+            observedThrough: string | null;
+            /** Isstale */
+            isStale: boolean;
+            /**
+             * Daysaheadofnormal
+             * @description Negative when behind.
+             */
+            daysAheadOfNormal: number | null;
+            /**
+             * Ishilly
+             * @description Whether an elevation improves the bloom dates.
+             */
+            isHilly: boolean;
+            /** Forecast */
+            forecast: components["schemas"]["ForecastDay"][];
+            /** Plants */
+            plants: components["schemas"]["PlantOutlook"][];
+            nextBloomPlantId: components["schemas"]["PlantId"] | null;
             /**
              * Id
              * Format: uuid
@@ -838,34 +866,6 @@ export interface components {
              * Format: date-time
              */
             updatedAt: string;
-            /** Cellid */
-            cellId: string;
-            /**
-             * Today
-             * Format: date
-             */
-            today: string;
-            /** Gts */
-            gts: number | null;
-            /** Observedthrough */
-            observedThrough: string | null;
-            /** Isstale */
-            isStale: boolean;
-            /**
-             * Daysaheadofnormal
-             * @description Negative when the season is late.
-             */
-            daysAheadOfNormal: number | null;
-            /**
-             * Ishilly
-             * @description Whether an elevation improves the bloom dates markedly.
-             */
-            isHilly: boolean;
-            /** Forecast */
-            forecast: components["schemas"]["ForecastDay"][];
-            /** Plants */
-            plants: components["schemas"]["PlantOutlook"][];
-            nextBloomPlantId: components["schemas"]["PlantId"] | null;
         };
         /**
          * ApiaryUpdate
@@ -1272,7 +1272,7 @@ export interface components {
             thresholdC: number;
             /**
              * Thresholdstatus
-             * @description `expected` means within 7 days. `later` has a date if a normal exists.
+             * @description `expected` is within 7 days.
              * @enum {string}
              */
             thresholdStatus: "reached" | "expected" | "later";
@@ -1330,12 +1330,12 @@ export interface components {
             isStale: boolean;
             /**
              * Daysaheadofnormal
-             * @description Negative when the season is late.
+             * @description Negative when behind.
              */
             daysAheadOfNormal: number | null;
             /**
              * Ishilly
-             * @description Whether an elevation improves the bloom dates markedly.
+             * @description Whether an elevation improves the bloom dates.
              */
             isHilly: boolean;
             /** Forecast */

@@ -40,6 +40,9 @@ def lock_apiaries(session: Session, user_id: UUID) -> Sequence[Apiary]:
     statement = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
     if session.exec(statement).first() is None:
         raise UnauthorizedError
+    # The alert evaluation also locks apiaries in the order of their ids, which prevents a deadlock.
+    apiary_ids = select(Apiary.id).where(Apiary.user_id == user_id).order_by(col(Apiary.id))
+    session.exec(apiary_ids.with_for_update(key_share=True))
     return load_apiaries(session, user_id)
 
 
