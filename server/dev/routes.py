@@ -38,7 +38,7 @@ def create_dev_router(scenario: Scenario, worker: Worker) -> APIRouter:
 
     @router.post("/advance-days")
     def advance_days(advance: DayAdvance) -> date:
-        """Move to a later morning, run the daily job and the deliveries, and return the new date."""
+        """Move to a later morning, run the daily job and the deliveries, and return the date."""
         weather = scenario.weather
         if weather is None:
             raise ApiError(409, "live_weather", "The date is fixed with --live-weather.")

@@ -9,6 +9,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from trachtblick.grid.models import WeatherSource
+from trachtblick.grid.seasons import get_day_index
 from trachtblick.jobs.providers import WeatherProviders
 from trachtblick.weather.providers import (
     Archive,
@@ -65,7 +66,7 @@ class ReplayObservationProvider:
             yield Archive(archive_id, self._list_series(int(archive_id), day_count=None))
 
     def fetch_recent_series(self, today: date) -> list[StationSeries]:
-        return self._list_series(today.year, day_count=_get_day_index(today))
+        return self._list_series(today.year, day_count=get_day_index(today))
 
     def _list_series(self, season: int, day_count: int | None) -> list[StationSeries]:
         dates = list_season_dates(season)[:day_count]
@@ -84,7 +85,7 @@ class ReplayForecastProvider:
     source: TemperatureSource
 
     def fetch_forecast(self, today: date) -> ForecastRun:
-        days = slice(_get_day_index(today), _get_day_index(today) + FORECAST_DAY_COUNT)
+        days = slice(get_day_index(today), get_day_index(today) + FORECAST_DAY_COUNT)
         seasons = [self.source.load_season(season) for season in (today.year, today.year + 1)]
         means_c, night_minima_c = np.concatenate(seasons, axis=2)[:, :, days]
         return ForecastRun(
@@ -103,7 +104,3 @@ def create_replay_providers(
 ) -> WeatherProviders:
     observations = [ReplayObservationProvider(source, network) for network in Network]
     return WeatherProviders(observations, ReplayForecastProvider(source), attribution)
-
-
-def _get_day_index(day: date) -> int:
-    return (day - date(day.year, 1, 1)).days

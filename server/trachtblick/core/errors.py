@@ -45,7 +45,9 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        code = HTTPStatus(error.status_code).name.lower()
+        status = HTTPStatus(error.status_code)
+        # The name of status 413 depends on the Python version.
+        code = "body_too_large" if status == 413 else status.name.lower()
         return create_error_response(ApiError(error.status_code, code, error.detail, error.headers))
 
     @app.exception_handler(OperationalError)

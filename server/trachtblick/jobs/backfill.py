@@ -7,7 +7,7 @@ from rich.progress import Progress
 from sqlmodel import Session
 
 from trachtblick.core.clock import Clock, get_today
-from trachtblick.jobs.archives import import_archives, list_missing_archive_ids
+from trachtblick.jobs.archives import import_archives
 from trachtblick.jobs.providers import WeatherProviders
 from trachtblick.jobs.publishing import publish_grid
 from trachtblick.weather.observation_storage import store_observations
@@ -38,17 +38,15 @@ def run_backfill(
 def _import_network(
     session: Session, provider: ObservationProvider, seasons: range, today: date, progress: Progress
 ) -> None:
-    archive_ids = list_missing_archive_ids(session, provider, seasons, today)
-    imported_ids = list(
-        progress.track(
-            import_archives(session, provider, archive_ids),
-            total=len(archive_ids),
-            description=f"Importing {provider.network}",
-        )
-    )
     # The archives can end up to two seasons ago.
     if seasons[-1] >= today.year - 2:
         store_observations(session, provider.fetch_recent_series(today))
         session.commit()
-    if failed_count := len(archive_ids) - len(imported_ids):
-        raise ProviderError(f"{failed_count} of {len(archive_ids)} archives failed")
+    archive_ids = provider.list_archive_ids(seasons, today)
+    stored_ids = progress.track(
+        import_archives(session, provider, archive_ids),
+        total=len(archive_ids),
+        description=f"Importing {provider.network}",
+    )
+    if failed_ids := set(archive_ids).difference(stored_ids):
+        raise ProviderError(f"{len(failed_ids)} of {len(archive_ids)} archives failed")

@@ -18,7 +18,7 @@ from trachtblick.core.database import hold_advisory_lock, open_session
 from trachtblick.demo.sample_alerts import refresh_demo_account
 from trachtblick.grid.completeness import NETWORK_BY_COUNTRY
 from trachtblick.grid.freshness import load_observed_through
-from trachtblick.jobs.archives import import_archives, list_missing_archive_ids
+from trachtblick.jobs.archives import import_archives
 from trachtblick.jobs.models import FeedUpdate
 from trachtblick.jobs.providers import WeatherProviders
 from trachtblick.jobs.publishing import publish_grid
@@ -31,6 +31,8 @@ logger = logging.getLogger(__name__)
 
 # Values arrive late or are corrected for this long, so a run in January covers December.
 REVISION_PERIOD = timedelta(days=31)
+# A few files of a network can be broken for good, which must not cause hourly retries.
+MAX_FAILED_ARCHIVE_SHARE = 0.1
 
 
 def run_daily_job(
@@ -111,14 +113,10 @@ def _import_missing_archives(
 ) -> None:
     """Import the days that left the recent feed while the job was not running."""
     if seasons.start < today.year:
-        archive_ids = list_missing_archive_ids(session, provider, seasons, today)
-        imported_ids = list(import_archives(session, provider, archive_ids))
-        logger.info(
-            "Imported %d of %d new %s archives",
-            len(imported_ids),
-            len(archive_ids),
-            provider.network,
-        )
+        archive_ids = provider.list_archive_ids(seasons, today)
+        failed_ids = set(archive_ids).difference(import_archives(session, provider, archive_ids))
+        if len(failed_ids) > MAX_FAILED_ARCHIVE_SHARE * len(archive_ids):
+            raise ProviderError(f"{len(failed_ids)} of {len(archive_ids)} archives failed")
 
 
 def _list_networks_without_yesterday(session: Session, today: date) -> set[str]:
