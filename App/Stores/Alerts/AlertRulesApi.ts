@@ -1,0 +1,17 @@
+import type { AlertRuleResponse, AlertRuleUpdate } from '../../Models/Generated/api';
+import { api } from '../Api/Api';
+
+export const alertRulesApi = api.injectEndpoints({
+  endpoints: build => ({
+    getAlertRules: build.query<AlertRuleResponse[], void>({
+      query: () => ({ url: '/alerts' }),
+      // Creating or deleting an apiary also creates or deletes its rules.
+      providesTags: ['AlertRules', 'Apiaries'],
+    }),
+    updateAlertRules: build.mutation<AlertRuleResponse[], AlertRuleUpdate[]>({
+      query: updates => ({ url: '/alerts', method: 'PUT', data: updates }),
+    }),
+  }),
+});
+
+export const { useGetAlertRulesQuery } = alertRulesApi;
