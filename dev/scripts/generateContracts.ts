@@ -1,5 +1,5 @@
 /** Writes the files that derive from the server's definitions. `--check` only reports drift. */
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import openapiTypeScript, { astToString } from 'openapi-typescript';
 
@@ -12,16 +12,12 @@ async function generateFiles(): Promise<Record<string, string>> {
     rootTypes: true,
     rootTypesNoSchemaPrefix: true,
   });
-  const files: Record<string, string> = {
+  return {
     'server/openapi.json': openApiDocument,
     'App/Models/Generated/api.ts': astToString(apiTypes),
+    'App/Models/Generated/cells.json': runPythonModule('dev.write_cells'),
+    'App/Models/Generated/plants.json': runPythonModule('dev.write_plants'),
   };
-  for (const name of ['cells', 'plants']) {
-    if (existsSync(path.join(ROOT_DIRECTORY, `server/dev/write_${name}.py`))) {
-      files[`App/Models/Generated/${name}.json`] = runPythonModule(`dev.write_${name}`);
-    }
-  }
-  return files;
 }
 
 async function main(): Promise<void> {

@@ -17,13 +17,18 @@ from fastapi.responses import FileResponse
 from fastapi.staticfiles import StaticFiles
 from pydantic import SecretStr
 
-from dev.databases import create_database, get_database_url, list_databases
+from dev.databases import (
+    create_database,
+    create_temporary_database,
+    get_database_url,
+    list_databases,
+)
 from dev.language_model import CannedLanguageModel
 from dev.logins import create_missing_logins
 from dev.routes import create_dev_router
 from dev.scenarios import ScenarioError, open_scenario
 from dev.seeding import prepare_database
-from dev.templates import copy_template, ensure_template
+from dev.templates import ensure_template
 from trachtblick.api import create_app
 from trachtblick.core.database import create_database_engine, open_session
 from trachtblick.core.settings import Settings
@@ -76,11 +81,13 @@ def serve_scenario(
         scenario = stack.enter_context(
             open_scenario(current_date, station_data_directory, live_weather)
         )
-        name = (
-            stack.enter_context(copy_template()) if temporary_database else scenario.database_name
+        database_url = (
+            stack.enter_context(create_temporary_database(ensure_template()))
+            if temporary_database
+            else get_database_url(scenario.database_name)
         )
         api_path = API_PATH if preview_directory else ""
-        settings = create_settings(get_database_url(name), f"http://{host}:{port}{api_path}")
+        settings = create_settings(database_url, f"http://{host}:{port}{api_path}")
         engine = create_database_engine(settings.database_url)
         prepare_database(engine, scenario)
 

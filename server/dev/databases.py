@@ -1,6 +1,9 @@
 """Creation and removal of development and test databases on the server in DATABASE_URL."""
 
 import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
 
 import psycopg
 from psycopg import sql
@@ -53,3 +56,13 @@ def drop_database(name: str) -> None:
     statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
     with connect_to_server() as connection:
         connection.execute(statement.format(sql.Identifier(name)))
+
+
+@contextmanager
+def create_temporary_database(template: str = "template0") -> Iterator[str]:
+    """Provide the URL of a new database, and drop the database afterwards."""
+    name = f"trachtblick_test_{uuid4().hex}"
+    try:
+        yield create_database(name, template)
+    finally:
+        drop_database(name)

@@ -4,12 +4,12 @@ import hashlib
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
-from uuid import uuid4
 
-from sqlalchemy import delete
+from sqlalchemy import delete, make_url
 
 from dev.databases import (
     create_database,
+    create_temporary_database,
     drop_database,
     get_server_url,
     list_databases,
@@ -47,12 +47,8 @@ def ensure_template() -> str:
 @contextmanager
 def copy_template() -> Iterator[str]:
     """Provide the name of a copy of the template, and drop the copy afterwards."""
-    name = f"trachtblick_test_{uuid4().hex}"
-    create_database(name, template=ensure_template())
-    try:
-        yield name
-    finally:
-        drop_database(name)
+    with create_temporary_database(ensure_template()) as database_url:
+        yield str(make_url(database_url).database)
 
 
 def _hash_sources() -> str:

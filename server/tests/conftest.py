@@ -1,11 +1,10 @@
 from datetime import datetime
-from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
 
 from dev.clock import FixedClock
-from dev.databases import create_database, drop_database
+from dev.databases import create_temporary_database
 from dev.language_model import CannedLanguageModel
 from trachtblick.api import create_app
 from trachtblick.core.clock import LOCAL_TIME_ZONE
@@ -16,13 +15,11 @@ from trachtblick.migrations import load_model_metadata, run_migrations
 
 @pytest.fixture(scope="session")
 def migrated_database_url():
-    name = f"trachtblick_test_{uuid4().hex}"
-    database_url = create_database(name)
-    engine = create_database_engine(database_url)
-    run_migrations(engine)
-    engine.dispose()
-    yield database_url
-    drop_database(name)
+    with create_temporary_database() as database_url:
+        engine = create_database_engine(database_url)
+        run_migrations(engine)
+        engine.dispose()
+        yield database_url
 
 
 @pytest.fixture

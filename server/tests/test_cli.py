@@ -1,17 +1,17 @@
 import os
 import signal
-import socket
 import subprocess
 import sys
 from contextlib import contextmanager
-from uuid import uuid4
 
 import httpx
 import pytest
 
-from dev.databases import create_database, drop_database, get_database_url
+from dev.databases import create_temporary_database, get_database_url
 from dev.feeds.server import run_feed_server
-from tests.jobs.factories import load_kassel_gts, write_station_files
+from dev.ports import find_free_port
+from dev.station_directory import write_station_files
+from tests.jobs.factories import load_kassel_gts
 from tests.waiting import wait_until
 
 COMMAND = [sys.executable, "-m", "trachtblick"]
@@ -34,14 +34,8 @@ def configure_environment(monkeypatch, settings):
 
 @pytest.fixture
 def empty_database_url():
-    name = f"trachtblick_test_{uuid4().hex}"
-    yield create_database(name)
-    drop_database(name)
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
+    with create_temporary_database() as database_url:
+        yield database_url
 
 
 def run_command(*arguments, **variables):

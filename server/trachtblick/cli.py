@@ -1,5 +1,6 @@
 """The operator's command line."""
 
+import gc
 import logging.config
 import signal
 import sys
@@ -35,6 +36,8 @@ from trachtblick.mail.smtp import MailSettings, SmtpMailer
 from trachtblick.migrations import has_pending_migrations, run_migrations
 from trachtblick.weather.providers import FIRST_SEASON, Network
 from trachtblick.weather.station_files import StationFileError
+
+logger = logging.getLogger(__name__)
 
 # The app's event streams never end by themselves.
 SHUTDOWN_TIMEOUT_SECONDS = 10
@@ -88,6 +91,8 @@ def serve_api(
 def run_worker() -> None:
     """Run the daily job on schedule, and deliver alerts and mail."""
     settings, mailer = Settings(), SmtpMailer(MailSettings())
+    if "public_base_url" not in settings.model_fields_set:
+        logger.warning("PUBLIC_BASE_URL is not set; links in mail use %s", settings.public_base_url)
     engine = connect_to_migrated_database()
     with open_national_providers() as providers:
         worker = Worker(engine, settings, SystemClock(), providers, mailer, QueuePushGateway())
@@ -165,7 +170,10 @@ def list_feedback(
 
 
 def create_production_app() -> FastAPI:
-    return create_app(Settings(), SystemClock(), create_language_model(AssistantSettings()))
+    app = create_app(Settings(), SystemClock(), create_language_model(AssistantSettings()))
+    # Full garbage collections would otherwise traverse every imported module.
+    gc.freeze()
+    return app
 
 
 def connect_to_migrated_database() -> Engine:

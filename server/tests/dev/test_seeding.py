@@ -5,7 +5,8 @@ import pytest
 
 from dev.scenarios import ScenarioError, open_scenario
 from dev.seeding import prepare_database
-from tests.jobs.factories import load_kassel_gts, load_last_dates, write_station_files
+from dev.station_directory import write_station_files
+from tests.jobs.factories import load_kassel_gts, load_last_dates
 
 
 @pytest.fixture

@@ -2,7 +2,8 @@ import math
 
 import pytest
 
-from tests.jobs.factories import create_silent_progress, load_kassel_gts, write_station_files
+from dev.station_directory import write_station_files
+from tests.jobs.factories import create_silent_progress, load_kassel_gts
 from trachtblick.jobs.file_import import import_station_directory
 
 

@@ -8,6 +8,7 @@ from sqlmodel import Session
 
 POOL_SIZE = 12
 POOL_OVERFLOW = 4
+CONNECT_TIMEOUT_SECONDS = 10
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -17,6 +18,7 @@ def create_database_engine(database_url: str) -> Engine:
         pool_size=POOL_SIZE,
         max_overflow=POOL_OVERFLOW,
         pool_pre_ping=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         # Statement parameters contain e-mail addresses and coordinates, which must not be logged.
         hide_parameters=True,
     )

@@ -22,7 +22,7 @@ class Settings(DatabaseSettings):
     """Settings of the API and the worker."""
 
     jwt_secret: Annotated[SecretStr, Field(min_length=32)]
-    public_base_url: str = "http://localhost:8000"
+    public_base_url: Annotated[str, Field(pattern=r"^https?://")] = "http://localhost:8000"
     imprint_name: str | None = None
     imprint_address: str | None = None
     imprint_email: str | None = None
