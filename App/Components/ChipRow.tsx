@@ -1,12 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../Theme';
 
 /** A line of chips that scrolls from edge to edge of a screen with standard padding. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({
+  children,
+  ref,
+}: {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

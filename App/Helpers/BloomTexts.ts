@@ -1,5 +1,6 @@
 /** The wording of bloom estimates, shared by every screen and the widget. */
 import { i18n } from '../Localization';
+import { findPlantOutlook } from '../Models/Apiary';
 import type { BloomWindow, PlantOutlook, SiteOutlook } from '../Models/Generated/api';
 import { getPlantName } from '../Models/Plants';
 import { countDaysBetween, type IsoDate } from './Dates';
@@ -8,12 +9,15 @@ import type { Formatter } from './Formatter';
 // Beyond this lead time, a day-exact date would suggest more accuracy than the estimate has.
 const PRECISE_LEAD_DAYS = 21;
 
-export type BloomStage = 'started' | 'near' | 'distant';
+// Most plants flower for about three weeks; afterwards "since" would be misleading.
+const FLOWERING_DAYS = 21;
+
+export type BloomStage = 'past' | 'started' | 'near' | 'distant';
 
 export function getBloomStage(bloomWindow: BloomWindow, today: IsoDate): BloomStage {
   const leadDays = countDaysBetween(today, bloomWindow.expectedDate);
   if (leadDays <= 0) {
-    return 'started';
+    return leadDays < -FLOWERING_DAYS ? 'past' : 'started';
   }
   return leadDays <= PRECISE_LEAD_DAYS ? 'near' : 'distant';
 }
@@ -28,11 +32,12 @@ export function describeBloomWindow(
   if (bloomWindow === null) {
     return t('bloom.unknown');
   }
+  const date = formatter.formatDate(bloomWindow.expectedDate, 'dayShortMonth');
   switch (getBloomStage(bloomWindow, today)) {
+    case 'past':
+      return bloomSource === 'record' ? date : t('bloom.about', { date });
     case 'started':
-      return t(bloomSource === 'record' ? 'bloom.since' : 'bloom.sinceAbout', {
-        date: formatter.formatDate(bloomWindow.expectedDate, 'dayShortMonth'),
-      });
+      return t(bloomSource === 'record' ? 'bloom.since' : 'bloom.sinceAbout', { date });
     case 'near':
       return formatter.formatDateRange(bloomWindow.earliestDate, bloomWindow.latestDate);
     case 'distant':
@@ -41,7 +46,7 @@ export function describeBloomWindow(
 }
 
 export function findNextBloom(outlook: SiteOutlook): PlantOutlook | undefined {
-  return outlook.plants.find(plant => plant.plantId === outlook.nextBloomPlantId);
+  return findPlantOutlook(outlook, outlook.nextBloomPlantId);
 }
 
 /** "Kirsche ab etwa 18. April" or "Robinie ab Ende Mai". Null without a bloom window. */

@@ -22,8 +22,12 @@ export function getLocalDate(timestamp: number): IsoDate {
   return LOCAL_DATE_FORMAT.format(timestamp).split('.').reverse().join('-');
 }
 
+export function convertToIsoDate(date: Date): IsoDate {
+  return formatISO(date, { representation: 'date' });
+}
+
 export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
-  return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
+  return convertToIsoDate(addDays(parseISO(date), dayCount));
 }
 
 /** Returns a negative count when `end` is before `start`. */
@@ -37,7 +41,7 @@ export function getSeason(date: IsoDate): number {
 
 /** Returns the same calendar date in `season`; 29 February becomes 28 February if necessary. */
 export function moveToSeason(date: IsoDate, season: number): IsoDate {
-  return formatISO(addYears(parseISO(date), season - getSeason(date)), { representation: 'date' });
+  return convertToIsoDate(addYears(parseISO(date), season - getSeason(date)));
 }
 
 /** Returns the seasons from `lastSeason` back to the first one with data. */

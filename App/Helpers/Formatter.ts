@@ -16,8 +16,9 @@ const DATE_PATTERNS = {
   dayMonth: { de: 'd. MMMM', en: 'd MMMM' },
   dayShortMonth: { de: 'd. LLL', en: 'd LLL' },
   dayMonthYear: { de: 'd. MMMM yyyy', en: 'd MMMM yyyy' },
-  weekday: { de: 'ccc', en: 'ccc' },
-  weekdayDayMonth: { de: 'ccc, d. MMMM', en: 'ccc, d MMMM' },
+  weekday: { de: 'cccccc', en: 'ccc' },
+  weekdayDayMonth: { de: 'cccccc, d. MMMM', en: 'ccc, d MMMM' },
+  monthYear: { de: 'LLLL yyyy', en: 'LLLL yyyy' },
   month: { de: 'LLLL', en: 'LLLL' },
   shortMonth: { de: 'LLL', en: 'LLL' },
 };
@@ -34,6 +35,8 @@ export interface Formatter {
   /** "heute, 06:12", in the phone's time zone. */
   formatTimestamp(timestamp: number): string;
   formatNumber(value: number, maximumFractionDigits?: number): string;
+  /** "51,3127° N · 9,4797° O · 167 m". */
+  formatPosition(position: { lat: number; lon: number; elevationM?: number | null }): string;
   /** A whole number, or a dash without a value. */
   formatGts(gts: number | null): string;
 }
@@ -44,6 +47,8 @@ function createFormatter(language: Language): Formatter {
 
   const formatDate = (date: IsoDate, style: DateStyle = 'dayMonth'): string =>
     format(parseISO(date), DATE_PATTERNS[style][language], { locale });
+  const formatNumber = (value: number, maximumFractionDigits = 0): string =>
+    value.toLocaleString(language, { maximumFractionDigits });
 
   return {
     language,
@@ -69,8 +74,16 @@ function createFormatter(language: Language): Formatter {
         time: format(timestamp, 'HH:mm'),
       });
     },
-    formatNumber: (value, maximumFractionDigits = 0) =>
-      value.toLocaleString(language, { maximumFractionDigits }),
+    formatNumber,
+    formatPosition({ lat, lon, elevationM }) {
+      const coordinates = t('coordinates', {
+        lat: formatNumber(lat, 4),
+        lon: formatNumber(lon, 4),
+      });
+      return typeof elevationM === 'number'
+        ? `${coordinates} · ${Math.round(elevationM)} m`
+        : coordinates;
+    },
     formatGts: gts => (gts === null ? '–' : String(Math.round(gts))),
   };
 }

@@ -11,6 +11,7 @@ import {
 import type { Services } from '../Services/Services';
 import { registerAccountListeners } from './Account/AccountListeners';
 import { api } from './Api/Api';
+import { registerApiariesListeners } from './Apiaries/ApiariesListeners';
 import { registerPushListeners } from './Push/PushListeners';
 import { rootReducer, type RootState } from './RootReducer';
 import { registerSessionListeners } from './Session/SessionListeners';
@@ -30,6 +31,7 @@ export function createStore(services: Services): AppStore {
   registerSessionListeners(listenerMiddleware.startListening);
   registerSettingsListeners(listenerMiddleware.startListening);
   registerAccountListeners(listenerMiddleware.startListening);
+  registerApiariesListeners(listenerMiddleware.startListening);
   registerPushListeners(listenerMiddleware.startListening);
   registerWidgetListeners(listenerMiddleware.startListening);
 

@@ -6,6 +6,7 @@ import { calendarSlice } from './Calendar/CalendarSlice';
 import { connectionSlice } from './Connection/ConnectionSlice';
 import { gridSlice } from './Grid/GridSlice';
 import { persistSlice } from './Persistence';
+import { seasonsSlice } from './Seasons/SeasonsSlice';
 import { sessionSlice } from './Session/SessionSlice';
 import { settingsSlice } from './Settings/SettingsSlice';
 import { toastSlice } from './Toast/ToastSlice';
@@ -20,6 +21,7 @@ export const rootReducer = combineReducers({
   calendar: persistSlice('calendar', calendarSlice.reducer),
   connection: connectionSlice.reducer,
   grid: persistSlice('grid', gridSlice.reducer),
+  seasons: persistSlice('seasons', seasonsSlice.reducer),
   session: persistSlice('session', sessionSlice.reducer, {
     blacklist: ['accessToken', 'isRestored'],
   }),

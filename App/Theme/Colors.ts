@@ -18,6 +18,10 @@ export const lightColors = {
   dangerTint: '#FBE4E1',
   infoText: '#23597A',
   infoTint: '#DFEDF5',
+  band: '#E9E4D9',
+  firstCurve: '#1F6A9B',
+  secondCurve: '#8A3D86',
+  thirdCurve: '#2F7046',
   shadow: 'rgba(34, 29, 20, 0.22)',
 };
 
@@ -44,6 +48,10 @@ export const darkColors: Colors = {
   dangerTint: '#4A1F1A',
   infoText: '#A3D0EC',
   infoTint: '#1B3443',
+  band: '#3A3327',
+  firstCurve: '#7DBBE3',
+  secondCurve: '#DDA3DA',
+  thirdCurve: '#8FCFA3',
   shadow: 'rgba(0, 0, 0, 0.6)',
 };
 

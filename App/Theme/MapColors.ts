@@ -12,16 +12,16 @@ export const MAP_COLORS = {
     labelHalo: '#FFFFFF',
   },
   dark: {
-    sea: '#11181D',
-    land: '#26231D',
+    sea: '#111D26',
+    land: '#17140F',
     neighbourBorder: '#453F34',
-    border: '#16130E',
+    border: '#5E574A',
     water: '#1D3240',
     woodland: '#3F6A35',
     building: '#4A443A',
     road: '#8A8170',
-    label: '#FFFFFF',
-    labelHalo: '#16130E',
+    label: '#221D14',
+    labelHalo: '#F4EFE4',
   },
 };
 

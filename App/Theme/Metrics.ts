@@ -7,6 +7,7 @@ export const metrics = {
   sheetRadius: 20,
   touchTarget: 48,
   headerHeight: 54,
+  rowIllustration: 40,
   pressedOpacity: 0.6,
   disabledOpacity: 0.45,
 };

@@ -31,7 +31,7 @@ interface CoverageMapProps extends Omit<MapViewProps, 'sources' | 'layers'> {
 }
 
 const NO_FRAMES: CellValues[] = [];
-const TRANSPARENT = 'rgba(0, 0, 0, 0)';
+const TRANSPARENT: MapExpression = ['rgba', 0, 0, 0, 0];
 
 /** The map of the three countries. It fills its parent. */
 export function CoverageMap({

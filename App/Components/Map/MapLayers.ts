@@ -28,10 +28,7 @@ export function createGroundLayers(colors: MapColors): MapLayer[] {
   return [{ id: 'ground', type: 'background', paint: { 'background-color': colors.land } }];
 }
 
-export function createCellLayers(
-  fillColor: MapExpression | string,
-  isHatched: boolean,
-): MapLayer[] {
+export function createCellLayers(fillColor: MapExpression, isHatched: boolean): MapLayer[] {
   return [
     {
       id: 'cells',
@@ -187,7 +184,7 @@ export function createOverlayLayers(colors: MapColors, language: Language): MapL
       id: 'selection',
       type: 'line',
       source: 'selection',
-      paint: { 'line-color': colors.label, 'line-width': 2.5 },
+      paint: { 'line-color': colors.label, 'line-width': 2 },
     },
   ];
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '../../Components/AppText';
 import { Divider } from '../../Components/Divider';
-import { Icon, type IconName } from '../../Components/Icon';
+import { IconDisc } from '../../Components/IconDisc';
 import { ListRow } from '../../Components/ListRow';
 import { PlantIllustration } from '../../Components/PlantIllustration';
 import { SkeletonBlock } from '../../Components/Skeleton';
@@ -12,19 +11,12 @@ import { describeBloomWindow } from '../../Helpers/BloomTexts';
 import { countDaysBetween, type IsoDate } from '../../Helpers/Dates';
 import { useFormatter } from '../../Helpers/Formatter';
 import { i18n } from '../../Localization';
+import { findPlantOutlook } from '../../Models/Apiary';
 import type { PlantId, PlantOutlook, SiteOutlook } from '../../Models/Generated/api';
 import { getPlantName, PLANTS } from '../../Models/Plants';
-import { ROW_ICON_SIZE, useStyles } from './MapScreenStyle';
+import { metrics } from '../../Theme';
 
 const PLANTS_BY_THRESHOLD = [...PLANTS].sort((a, b) => a.thresholdC - b.thresholdC);
-
-function RowIcon({ name }: { name: IconName }): ReactElement {
-  return (
-    <View style={useStyles().rowIcon}>
-      <Icon name={name} size={20} color="accentText" />
-    </View>
-  );
-}
 
 function describeThresholdLead(plant: PlantOutlook | undefined, today: IsoDate): string {
   if (!plant?.thresholdDate) {
@@ -58,16 +50,19 @@ export function CellThresholdRow({
   const plant = PLANTS_BY_THRESHOLD.find(({ thresholdC }) => thresholdC > gts);
   if (!plant) {
     return (
-      <ListRow leading={<RowIcon name="flag-checkered" />} title={t('cell.allThresholdsReached')} />
+      <ListRow
+        leading={<IconDisc name="flag-checkered" />}
+        title={t('cell.allThresholdsReached')}
+      />
     );
   }
   const leadText = describeThresholdLead(
-    cellOutlook?.plants.find(({ plantId }) => plantId === plant.id),
+    cellOutlook && findPlantOutlook(cellOutlook, plant.id),
     today,
   );
   return (
     <ListRow
-      leading={<RowIcon name="flag-outline" />}
+      leading={<IconDisc name="flag-outline" />}
       title={t('cell.nextThreshold')}
       subtitle={`${getPlantName(plant.id, language)} · ${plant.thresholdC}`}
       trailing={
@@ -92,15 +87,14 @@ export function CellBloomRow({ cellOutlook, plantId, today }: CellBloomRowProps)
   const { t } = useTranslation('map');
   const formatter = useFormatter();
   const title = t(plantId ? 'cell.bloomStart' : 'cell.nextBloom');
-  const plant = cellOutlook?.plants.find(
-    candidate => candidate.plantId === (plantId ?? cellOutlook.nextBloomPlantId),
-  );
+  const plant =
+    cellOutlook && findPlantOutlook(cellOutlook, plantId ?? cellOutlook.nextBloomPlantId);
   return (
     <>
       <Divider />
       {!cellOutlook && (
         <ListRow
-          leading={<RowIcon name="flower-outline" />}
+          leading={<IconDisc name="flower-outline" />}
           title={title}
           subtitle=" "
           trailing={<SkeletonBlock width={88} height={18} />}
@@ -108,14 +102,14 @@ export function CellBloomRow({ cellOutlook, plantId, today }: CellBloomRowProps)
       )}
       {cellOutlook && !plant && (
         <ListRow
-          leading={<RowIcon name="leaf" />}
+          leading={<IconDisc name="leaf" />}
           title={t('cell.seasonOver')}
           subtitle={t('cell.seasonOverDetail')}
         />
       )}
       {plant && (
         <ListRow
-          leading={<PlantIllustration plantId={plant.plantId} size={ROW_ICON_SIZE} />}
+          leading={<PlantIllustration plantId={plant.plantId} size={metrics.rowIllustration} />}
           title={title}
           subtitle={getPlantName(plant.plantId, formatter.language)}
           trailing={

@@ -4,7 +4,6 @@ import { createStyles, metrics, spacing } from '../../Theme';
 export const PANEL_FONT_SCALE = 1.3;
 export const LAYER_ROW_HEIGHT = 56;
 export const ESTIMATED_PANEL_HEIGHT = 172;
-export const ROW_ICON_SIZE = 36;
 
 const THUMB_RADIUS = 12;
 const DAY_LABEL_WIDTH = 48;
@@ -98,12 +97,4 @@ export const useStyles = createStyles(colors => ({
   },
   cellValue: { fontSize: 44, lineHeight: 50 },
   cellDate: { marginBottom: spacing.single },
-  rowIcon: {
-    width: ROW_ICON_SIZE,
-    height: ROW_ICON_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: ROW_ICON_SIZE / 2,
-    backgroundColor: colors.primaryTint,
-  },
 }));

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useAppSelector } from '../../Stores/Hooks';
 import { selectIsSignedIn } from '../../Stores/Session/SessionSlice';
 import { ApiaryEditScreen } from '../ApiaryEditScreen/ApiaryEditScreen';
+import { BloomRecordScreen } from '../BloomRecordScreen/BloomRecordScreen';
 import { CreditsScreen } from '../CreditsScreen/CreditsScreen';
 import { FeedbackScreen } from '../FeedbackScreen/FeedbackScreen';
 import { ForgotPasswordScreen } from '../ForgotPasswordScreen/ForgotPasswordScreen';
@@ -29,6 +30,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="ApiaryEdit" component={ApiaryEditScreen} />
           <Stack.Screen name="LocationPicker" component={LocationPickerScreen} />
+          <Stack.Screen name="BloomRecord" component={BloomRecordScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
           <Stack.Screen name="Feedback" component={FeedbackScreen} />

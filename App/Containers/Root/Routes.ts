@@ -32,6 +32,7 @@ export type RootStackParams = {
   ApiaryEdit: { apiaryId?: string; coordinates?: Coordinates } | undefined;
   /** Returns to `ApiaryEdit` with the chosen `coordinates`. */
   LocationPicker: { coordinates?: Coordinates } | undefined;
+  BloomRecord: { apiaryId: string; plantId: PlantId };
   Settings: undefined;
   VerifyEmail: undefined;
   Feedback: undefined;

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../Components/AppText';
+import { Card } from '../../Components/Card';
+import { Icon } from '../../Components/Icon';
+import { Touchable } from '../../Components/Touchable';
+import { describeUpcomingBloom, findNextBloom } from '../../Helpers/BloomTexts';
+import type { IsoDate } from '../../Helpers/Dates';
+import { useFormatter } from '../../Helpers/Formatter';
+import type { ApiaryResponse } from '../../Models/Generated/api';
+import { PLANTS_BY_ID } from '../../Models/Plants';
+import { getContrastingTextColor, getGtsColor } from '../../Theme';
+import { useStyles } from './ApiariesScreenStyle';
+
+interface ApiaryRowProps {
+  apiary: ApiaryResponse;
+  today: IsoDate;
+  onPress: () => void;
+}
+
+function getMissingBloomKey({
+  gts,
+  plants,
+}: ApiaryResponse): 'noData' | 'seasonOver' | 'noEstimate' {
+  if (gts === null) {
+    return 'noData';
+  }
+  return plants.some(plant => plant.bloomWindow !== null) ? 'seasonOver' : 'noEstimate';
+}
+
+export function ApiaryRow({ apiary, today, onPress }: ApiaryRowProps): ReactElement {
+  const { t } = useTranslation(['apiaries', 'common']);
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const nextBloom = findNextBloom(apiary);
+  const bloomText =
+    (nextBloom && describeUpcomingBloom(nextBloom, today, formatter)) ??
+    t(getMissingBloomKey(apiary));
+  const gtsText = formatter.formatGts(apiary.gts);
+  const tileColor = getGtsColor(apiary.gts);
+  const label = [
+    apiary.name,
+    apiary.isHome && t('home'),
+    `${t('common:gts')} ${gtsText}`,
+    bloomText,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Touchable aria-label={label} onPress={onPress}>
+      <Card style={styles.row}>
+        <View style={[styles.tile, { backgroundColor: tileColor }]}>
+          <AppText
+            variant="title"
+            maxFontSizeMultiplier={1}
+            style={{ color: getContrastingTextColor(tileColor) }}
+          >
+            {gtsText}
+          </AppText>
+        </View>
+        <View style={styles.rowTexts}>
+          <AppText variant="heading">
+            {apiary.name}
+            {apiary.isHome && (
+              <>
+                {'\u00A0'}
+                <Icon name="star" size={17} color="primaryStrong" />
+              </>
+            )}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {bloomText}
+          </AppText>
+          {nextBloom && apiary.gts !== null && (
+            <View style={styles.progressTrack}>
+              <View
+                style={[
+                  styles.progressBar,
+                  {
+                    width: `${Math.min(100, (100 * apiary.gts) / PLANTS_BY_ID[nextBloom.plantId].bloomGts)}%`,
+                  },
+                ]}
+              />
+            </View>
+          )}
+        </View>
+        <Icon name="chevron-right" color="textSecondary" />
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../Components/AppText';
+import { NormalBadge } from '../../Components/NormalBadge';
+import { getSeason } from '../../Helpers/Dates';
+import { useFormatter } from '../../Helpers/Formatter';
+import type { ApiaryResponse } from '../../Models/Generated/api';
+import { useStyles } from './ApiaryDetailScreenStyle';
+
+export function CurrentGts({
+  apiary: { gts, observedThrough, today, daysAheadOfNormal },
+}: {
+  apiary: ApiaryResponse;
+}): ReactElement {
+  const { t } = useTranslation(['apiaries', 'common']);
+  const styles = useStyles();
+  const { formatDate, formatGts } = useFormatter();
+  const isMeasured = observedThrough !== null && getSeason(observedThrough) === getSeason(today);
+  return (
+    <View style={styles.current}>
+      <AppText variant="display">
+        {formatGts(gts)}
+        <AppText color="textSecondary"> {t('common:gts')}</AppText>
+      </AppText>
+      {gts !== null && (
+        <View style={styles.currentDetails}>
+          <AppText variant="secondary" color="textSecondary">
+            {isMeasured
+              ? t('common:measuredThrough', { date: formatDate(observedThrough) })
+              : t('detail.notMeasuredYet')}
+          </AppText>
+          <NormalBadge daysAhead={daysAheadOfNormal} />
+        </View>
+      )}
+    </View>
+  );
+}
