@@ -10,11 +10,13 @@ const CODE_LENGTH = 8;
 // Translates in the language that is active when a message is built.
 const t = i18n.getFixedT(null, 'account', 'validation');
 
-// Looser than zod's own pattern, which rejects a domain with umlauts.
+// Unlike zod's default pattern, this one accepts a domain with umlauts, as the server does.
+const EMAIL_PATTERN = /^[\w%'+-]+(\.[\w%'+-]+)*@([^\s@.,;]+\.)+[^\s@.,;]{2,}$/;
+
 const email = z
   .string()
   .trim()
-  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, { error: () => t('email') });
+  .regex(EMAIL_PATTERN, { error: () => t('email') });
 
 const password = z.string().max(MAXIMUM_PASSWORD_LENGTH, {
   error: () => t('passwordTooLong', { length: MAXIMUM_PASSWORD_LENGTH }),
