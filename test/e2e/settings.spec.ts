@@ -38,8 +38,9 @@ function readStorage(page: Page) {
 test('signing out removes the token and the cached data', async ({ page, stack }) => {
   const account = await createAccount(stack);
   await createApiary(account, { ...KASSEL, name: 'Streuobstwiese' });
-  await openSettings(page, stack, account);
+  await openApp(page, stack, account);
   await expect.poll(() => readStorage(page)).toContain('Streuobstwiese');
+  await pressButton(page, 'Einstellungen');
 
   await pressButton(page, 'Abmelden');
   await page.getByRole('dialog').getByRole('button', { name: 'Abmelden' }).click();

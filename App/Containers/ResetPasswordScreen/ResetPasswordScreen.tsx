@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../Components/Button';
 import { FormTextField } from '../../Components/FormTextField';
 import { Screen } from '../../Components/Screen';
+import { getErrorMessage } from '../../Helpers/ErrorMessages';
 import {
   useRequestPasswordResetMutation,
   useResetPasswordMutation,
@@ -16,7 +17,6 @@ import { useAppDispatch } from '../../Stores/Hooks';
 import { signedIn } from '../../Stores/Session/SessionSlice';
 import { toastShown } from '../../Stores/Toast/ToastSlice';
 import type { RootStackParams } from '../Root/Routes';
-import { AccountErrorNotice } from '../Shared/AccountErrorNotice';
 import { CREDENTIAL_INPUTS } from '../Shared/CredentialInputs';
 import { ResendCodeButton } from '../Shared/ResendCodeButton';
 import { ScreenIntro } from '../Shared/ScreenIntro';
@@ -29,16 +29,18 @@ export function ResetPasswordScreen({
   const dispatch = useAppDispatch();
   const [requestPasswordReset] = useRequestPasswordResetMutation();
   const [resetPassword, passwordReset] = useResetPasswordMutation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(resetPasswordSchema),
     defaultValues: { code: '', password: '' },
   });
 
   const submitPassword = handleSubmit(async ({ code, password }) => {
-    const { data } = await resetPassword({ email, code, password });
+    const { data, error } = await resetPassword({ email, code, password });
     if (data) {
       dispatch(signedIn(data));
       dispatch(toastShown({ kind: 'success', message: t('reset.done') }));
+    } else {
+      setError('code', { message: getErrorMessage(error, 'account') });
     }
   });
 
@@ -64,7 +66,6 @@ export function ResetPasswordScreen({
         onSubmitEditing={() => submitPassword()}
         {...CREDENTIAL_INPUTS.newPassword}
       />
-      <AccountErrorNotice error={passwordReset.error} />
       <Button
         label={t('reset.submit')}
         isLoading={passwordReset.isLoading}

@@ -3,19 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../Components/Button';
 import { ConfirmSheet } from '../../Components/ConfirmSheet';
-import { signOut } from '../../Stores/Account/AccountThunks';
 import { useAppDispatch } from '../../Stores/Hooks';
+import { signedOut } from '../../Stores/Session/SessionSlice';
 import { styles } from './SettingsScreenStyle';
 
 export function SignOutButton({ isDemo }: { isDemo: boolean }): ReactElement {
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [isSigningOut, setIsSigningOut] = useState(false);
 
-  async function endSession(): Promise<void> {
-    setIsSigningOut(true);
-    await dispatch(signOut());
+  function signOut(): void {
+    dispatch(signedOut());
   }
 
   return (
@@ -25,15 +23,14 @@ export function SignOutButton({ isDemo }: { isDemo: boolean }): ReactElement {
         icon="logout"
         label={t(isDemo ? 'settings.leaveDemo' : 'settings.signOut')}
         style={styles.signOutButton}
-        onPress={isDemo ? endSession : () => setIsConfirming(true)}
+        onPress={isDemo ? signOut : () => setIsConfirming(true)}
       />
       <ConfirmSheet
         isVisible={isConfirming}
-        isLoading={isSigningOut}
         title={t('settings.signOutTitle')}
         message={t('settings.signOutMessage')}
         confirmLabel={t('settings.signOut')}
-        onConfirm={endSession}
+        onConfirm={signOut}
         onCancel={() => setIsConfirming(false)}
       />
     </>

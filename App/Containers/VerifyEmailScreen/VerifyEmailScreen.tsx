@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../Components/Button';
 import { FormTextField } from '../../Components/FormTextField';
 import { Screen } from '../../Components/Screen';
+import { getErrorMessage } from '../../Helpers/ErrorMessages';
 import {
   useResendVerificationCodeMutation,
   useVerifyEmailMutation,
@@ -15,7 +16,6 @@ import { verificationSchema } from '../../Stores/Account/AccountForms';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { selectUser } from '../../Stores/Session/SessionSlice';
 import { toastShown } from '../../Stores/Toast/ToastSlice';
-import { AccountErrorNotice } from '../Shared/AccountErrorNotice';
 import { CREDENTIAL_INPUTS } from '../Shared/CredentialInputs';
 import { ResendCodeButton } from '../Shared/ResendCodeButton';
 import { ScreenIntro } from '../Shared/ScreenIntro';
@@ -27,14 +27,16 @@ export function VerifyEmailScreen(): ReactElement {
   const email = useAppSelector(selectUser)?.email;
   const [resendVerificationCode] = useResendVerificationCodeMutation();
   const [verifyEmail, verification] = useVerifyEmailMutation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(verificationSchema),
     defaultValues: { code: '' },
   });
 
   const submitCode = handleSubmit(async ({ code }) => {
     const { error } = await verifyEmail({ code });
-    if (!error) {
+    if (error) {
+      setError('code', { message: getErrorMessage(error, 'account') });
+    } else {
       dispatch(toastShown({ kind: 'success', message: t('verify.done') }));
       navigation.goBack();
     }
@@ -54,7 +56,6 @@ export function VerifyEmailScreen(): ReactElement {
         onSubmitEditing={() => submitCode()}
         {...CREDENTIAL_INPUTS.code}
       />
-      <AccountErrorNotice error={verification.error} />
       <Button label={t('verify.submit')} isLoading={verification.isLoading} onPress={submitCode} />
       <ResendCodeButton sendCode={() => resendVerificationCode()} />
     </Screen>

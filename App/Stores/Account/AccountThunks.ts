@@ -5,7 +5,6 @@ import {
   accessTokenRefreshed,
   selectIsSignedIn,
   selectUser,
-  signedOut,
   userUpdated,
 } from '../Session/SessionSlice';
 import { selectLanguage } from '../Settings/SettingsSlice';
@@ -39,12 +38,6 @@ export function uploadLanguage(): AppThunk<Promise<void>> {
     if (user && !user.isDemo && user.locale !== locale) {
       await dispatch(updateAccount.initiate({ locale }, UNTRACKED));
     }
-  };
-}
-
-export function signOut(): AppThunk<Promise<void>> {
-  return async dispatch => {
-    dispatch(signedOut());
   };
 }
 

@@ -59,6 +59,16 @@ def test_malformed_address_is_rejected(client, email):
     assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
 
 
+def test_password_with_a_lone_surrogate_is_rejected(client):
+    response = client.post(
+        "/auth/register",
+        content=rb'{"email": "a@example.org", "password": "lindenhonig\ud800"}',
+        headers={"Content-Type": "application/json"},
+    )
+
+    assert response.status_code == 422
+
+
 def test_response_does_not_reveal_an_existing_address(client):
     first_response = register_account(client)
 
