@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,16 +9,14 @@ import { FormTextField } from '../../Components/FormTextField';
 import { Screen } from '../../Components/Screen';
 import { useRequestPasswordResetMutation } from '../../Stores/Account/AccountApi';
 import { forgotPasswordSchema } from '../../Stores/Account/AccountForms';
-import type { RootStackParams } from '../Root/Routes';
+import type { ScreenProps } from '../Root/Routes';
 import { AccountErrorNotice } from '../Shared/AccountErrorNotice';
 import { CREDENTIAL_INPUTS } from '../Shared/CredentialInputs';
 import { ScreenIntro } from '../Shared/ScreenIntro';
 
-export function ForgotPasswordScreen({
-  navigation,
-  route,
-}: NativeStackScreenProps<RootStackParams, 'ForgotPassword'>): ReactElement {
+export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): ReactElement {
   const { t } = useTranslation('account');
+  const navigation = useNavigation();
   const [requestPasswordReset, request] = useRequestPasswordResetMutation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(forgotPasswordSchema),

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,14 +15,12 @@ import { MINIMUM_PASSWORD_LENGTH, resetPasswordSchema } from '../../Stores/Accou
 import { useAppDispatch } from '../../Stores/Hooks';
 import { signedIn } from '../../Stores/Session/SessionSlice';
 import { toastShown } from '../../Stores/Toast/ToastSlice';
-import type { RootStackParams } from '../Root/Routes';
+import type { ScreenProps } from '../Root/Routes';
 import { CREDENTIAL_INPUTS } from '../Shared/CredentialInputs';
 import { ResendCodeButton } from '../Shared/ResendCodeButton';
 import { ScreenIntro } from '../Shared/ScreenIntro';
 
-export function ResetPasswordScreen({
-  route,
-}: NativeStackScreenProps<RootStackParams, 'ResetPassword'>): ReactElement {
+export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
   const { email } = route.params;
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();

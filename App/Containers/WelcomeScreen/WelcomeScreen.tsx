@@ -1,4 +1,3 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from '../../Components/Notice';
-import type { RootStackParams } from '../Root/Routes';
+import type { ScreenProps } from '../Root/Routes';
 import { LegalLinks } from '../Shared/LegalLinks';
 import { Hero } from './Hero';
 import { LoginForm } from './LoginForm';
@@ -16,9 +15,7 @@ import { useStyles } from './WelcomeScreenStyle';
 const KEYBOARD_OFFSET = 104;
 
 /** The `email` parameter is the address that has just been registered. */
-export function WelcomeScreen({
-  route,
-}: NativeStackScreenProps<RootStackParams, 'Welcome'>): ReactElement {
+export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation('account');
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
