@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../Helpers/ErrorMessages';
 import type { Channel, UserResponse } from '../../Models/Generated/api';
-import { useServices } from '../../Services/Services';
 import { useUpdateAccountMutation } from '../../Stores/Account/AccountApi';
 import { useAppDispatch } from '../../Stores/Hooks';
+import { usePushPermission } from '../../Stores/Push/usePushPermission';
 import { toastShown } from '../../Stores/Toast/ToastSlice';
 import { useWriteGuard } from '../../Stores/Toast/useWriteGuard';
 import { ChoiceRow } from './ChoiceRow';
@@ -15,7 +15,7 @@ const CHANNELS: Channel[] = ['push', 'email', 'inapp'];
 export function DefaultChannelRow({ user }: { user: UserResponse }): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const dispatch = useAppDispatch();
-  const { notifications } = useServices();
+  const { requestPermission } = usePushPermission();
   const checkWriteAccess = useWriteGuard();
   const [updateAccount, update] = useUpdateAccountMutation();
   const pendingChannel = update.isLoading ? update.originalArgs?.defaultChannel : null;
@@ -24,7 +24,7 @@ export function DefaultChannelRow({ user }: { user: UserResponse }): ReactElemen
     if (!checkWriteAccess()) {
       return;
     }
-    if (defaultChannel === 'push' && (await notifications.requestPermission()) !== 'granted') {
+    if (defaultChannel === 'push' && (await requestPermission()) !== 'granted') {
       dispatch(toastShown({ kind: 'error', message: t('settings.pushDenied') }));
       return;
     }
