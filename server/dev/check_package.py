@@ -19,7 +19,7 @@ from dev.ports import find_free_port
 from dev.station_directory import write_station_files
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
-GIT_REQUIREMENT = f"git+{SERVER_DIRECTORY.parent.as_uri()}@HEAD#subdirectory=server"
+GIT_REQUIREMENT = f"git+{SERVER_DIRECTORY.parent.as_uri()}#subdirectory=server"
 START_TIMEOUT_SECONDS = 120
 
 

@@ -41,6 +41,8 @@ logger = logging.getLogger(__name__)
 
 # The app's event streams never end by themselves.
 SHUTDOWN_TIMEOUT_SECONDS = 10
+# With uvicorn's 5 s, a busy machine kills new processes while they import their modules.
+WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
 cli = typer.Typer(
     help="Run the Trachtblick server and its jobs. Settings come from environment variables.",
@@ -84,6 +86,7 @@ def serve_api(
         # Request lines contain client addresses, cell ids and unsubscribe tokens.
         access_log=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SECONDS,
     )
 
 
