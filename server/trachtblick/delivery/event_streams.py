@@ -5,26 +5,45 @@ from collections.abc import AsyncIterator
 from functools import partial
 from uuid import UUID
 
-from sse_starlette import ServerSentEvent
+import anyio
+from sse_starlette import EventSourceResponse, ServerSentEvent
 
 from trachtblick.accounts.revocation import REVOCATION_TOPIC
 from trachtblick.alerts.events import UserEvent
 from trachtblick.core.context import AppContext
+
+# None ends the stream.
+EventQueue = Queue[UserEvent | None]
 
 
 class EventStreams:
     """Forwards database events to streams. An event has no content; the client refetches."""
 
     def __init__(self, context: AppContext) -> None:
-        # None in a queue ends its stream.
-        self._queues_by_user_id: dict[str, set[Queue[UserEvent | None]]] = {}
+        self._queues_by_user_id: dict[str, set[EventQueue]] = {}
         for event in UserEvent:
             context.events.subscribe(event, partial(self._forward_event, event))
         context.events.subscribe(REVOCATION_TOPIC, partial(self._forward_event, None))
 
-    async def stream_events(self, user_id: UUID) -> AsyncIterator[ServerSentEvent]:
+    def create_response(self, user_id: UUID) -> EventSourceResponse:
+        queue = EventQueue()
+        shutdown_event = anyio.Event()
+
+        async def end_stream_on_shutdown() -> None:
+            await shutdown_event.wait()
+            queue.put_nowait(None)
+
+        return EventSourceResponse(
+            self._stream_events(user_id, queue),
+            data_sender_callable=end_stream_on_shutdown,
+            shutdown_event=shutdown_event,
+            shutdown_grace_period=1,
+        )
+
+    async def _stream_events(
+        self, user_id: UUID, queue: EventQueue
+    ) -> AsyncIterator[ServerSentEvent]:
         """Yield every kind of event once, for what the client missed, and then the live events."""
-        queue: Queue[UserEvent | None] = Queue()
         for initial_event in UserEvent:
             queue.put_nowait(initial_event)
         queues = self._queues_by_user_id.setdefault(str(user_id), set())

@@ -70,4 +70,4 @@ async def stream_events(
     user_id: AuthenticatedUserId, context: ContextDependency
 ) -> EventSourceResponse:
     """Send `inbox` when the inbox may have changed and `push` when a push may be pending."""
-    return EventSourceResponse(context.get_singleton(EventStreams).stream_events(user_id))
+    return context.get_singleton(EventStreams).create_response(user_id)
