@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../Components/AppText';
 import { Chip } from '../../../Components/Chip';
@@ -11,6 +11,9 @@ import { useFormatter } from '../../../Helpers/Formatter';
 import type { AlertRuleUpdate, Channel } from '../../../Models/Generated/api';
 import { getPlantName } from '../../../Models/Plants';
 import { ILLUSTRATION_SIZE, useStyles } from './AlertRulesStyle';
+
+// On a narrower screen, three chips with icons would need two lines.
+const MINIMUM_WIDTH_WITH_ICONS = 360;
 
 const CHANNEL_ICONS: [Channel, IconName][] = [
   ['push', 'cellphone'],
@@ -33,6 +36,7 @@ export const RuleRow = memo(({ rule, controls }: RuleRowProps) => {
   const { isPushDenied, onEnabledChange, onChannelPress } = controls;
   const { t } = useTranslation(['alerts', 'common']);
   const styles = useStyles();
+  const hasChipIcons = useWindowDimensions().width >= MINIMUM_WIDTH_WITH_ICONS;
   const plant = getPlantName(rule.plantId, useFormatter().language);
   return (
     <View style={styles.row}>
@@ -58,7 +62,7 @@ export const RuleRow = memo(({ rule, controls }: RuleRowProps) => {
                     plant,
                     channel: label,
                   })}
-                  icon={isSelected ? 'check' : icon}
+                  icon={hasChipIcons ? (isSelected ? 'check' : icon) : undefined}
                   isSelected={isSelected}
                   isMuted={isBlocked}
                   onPress={() => onChannelPress(rule, channel)}
