@@ -1,7 +1,7 @@
 """Bloom estimates for apiaries, with their elevations and bloom records."""
 
 from collections.abc import Sequence
-from datetime import UTC, date, datetime
+from datetime import date
 from typing import Protocol
 from uuid import UUID
 
@@ -9,14 +9,10 @@ import numpy as np
 from sqlalchemy import ARRAY, Uuid, any_, bindparam
 from sqlmodel import Session, col, select
 
-from trachtblick.apiaries.models import Apiary, BloomRecord
-from trachtblick.apiaries.schemas import ApiaryResponse
-from trachtblick.core.clock import LOCAL_TIME_ZONE
-from trachtblick.grid.cells import CELL_INDEXES
+from trachtblick.apiaries.models import BloomRecord
 from trachtblick.phenology.estimation import SiteEstimates, estimate_sites
-from trachtblick.phenology.outlooks import build_site_outlooks
 from trachtblick.phenology.sites import SiteRecord, Sites
-from trachtblick.phenology.weather_loading import WeatherCache, load_cell_weather
+from trachtblick.phenology.weather_loading import load_cell_weather
 
 RECORDS_STATEMENT = select(
     col(BloomRecord.apiary_id),
@@ -44,35 +40,13 @@ def estimate_apiaries(
     cell_ids = sorted({apiary.cell_id for apiary in apiaries})
     weather = load_cell_weather(session, cell_ids, today, today)
     cell_indexes = {cell_id: index for index, cell_id in enumerate(cell_ids)}
-    return estimate_sites(weather, _load_sites(session, apiaries, cell_indexes))
+    return estimate_sites(weather, load_sites(session, apiaries, cell_indexes))
 
 
-def build_apiary_responses(
-    session: Session, apiaries: Sequence[Apiary], weather_cache: WeatherCache, now: datetime
-) -> list[ApiaryResponse]:
-    sites = _load_sites(session, apiaries, CELL_INDEXES)
-    today = now.astimezone(LOCAL_TIME_ZONE).date()
-    weather = weather_cache.load_weather(session, today, sites.cell_indexes)
-    return [
-        {
-            "id": apiary.id,
-            "name": apiary.name,
-            "lat": apiary.lat,
-            "lon": apiary.lon,
-            "elevation_m": apiary.elevation_m,
-            "is_home": apiary.is_home,
-            "note": apiary.note,
-            "created_at": apiary.created_at.astimezone(UTC),
-            "updated_at": apiary.updated_at.astimezone(UTC),
-            **outlook,
-        }
-        for apiary, outlook in zip(apiaries, build_site_outlooks(weather, sites, now), strict=True)
-    ]
-
-
-def _load_sites(
+def load_sites(
     session: Session, apiaries: Sequence[ApiarySite], cell_indexes: dict[str, int]
 ) -> Sites:
+    """`cell_indexes` maps each cell id to its row in the weather that the sites will use."""
     site_indexes = {(apiary.id, apiary.cell_id): index for index, apiary in enumerate(apiaries)}
     rows = session.exec(RECORDS_STATEMENT, params={"apiary_ids": [a.id for a in apiaries]})
     return Sites(

@@ -2,12 +2,11 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Path, Response
-from pydantic import TypeAdapter
 
 from trachtblick.accounts.dependencies import AuthenticatedUserId, WritableUser
 from trachtblick.alerts.rules import create_default_rules, reset_rules_after_move
 from trachtblick.apiaries import bloom_records, service
-from trachtblick.apiaries.estimates import build_apiary_responses
+from trachtblick.apiaries.responses import ResponseBuilderDependency
 from trachtblick.apiaries.schemas import (
     ApiaryCreate,
     ApiaryResponse,
@@ -17,7 +16,6 @@ from trachtblick.apiaries.schemas import (
 )
 from trachtblick.core.dependencies import NowDependency, SessionDependency, TodayDependency
 from trachtblick.phenology.plants import PlantId
-from trachtblick.phenology.weather_loading import WeatherCacheDependency
 from trachtblick.weather.providers import FIRST_SEASON
 
 router = APIRouter(prefix="/apiaries", tags=["apiaries"])
@@ -26,22 +24,16 @@ ApiaryId = Annotated[UUID, Path(alias="apiaryId")]
 PlantIdParameter = Annotated[PlantId, Path(alias="plantId")]
 Season = Annotated[int, Path(ge=FIRST_SEASON, le=9999)]
 
-APIARY_LIST_ADAPTER = TypeAdapter(list[ApiaryResponse])
-
 
 @router.get("", response_model=list[ApiaryResponse])
 def get_apiaries(
     user_id: AuthenticatedUserId,
     now: NowDependency,
     session: SessionDependency,
-    weather_cache: WeatherCacheDependency,
+    builder: ResponseBuilderDependency,
 ) -> Response:
     """The user's apiaries with their outlooks, oldest first."""
-    apiaries = service.load_apiaries(session, user_id)
-    body = build_apiary_responses(session, apiaries, weather_cache, now)
-    # Serialised here to skip FastAPI's validation, which costs as much as the estimates.
-    content = APIARY_LIST_ADAPTER.dump_json(body, by_alias=True)
-    return Response(content, media_type="application/json")
+    return Response(builder.build_list_json(session, user_id, now), media_type="application/json")
 
 
 @router.get("/{apiaryId}")
@@ -50,10 +42,10 @@ def get_apiary(
     user_id: AuthenticatedUserId,
     now: NowDependency,
     session: SessionDependency,
-    weather_cache: WeatherCacheDependency,
+    builder: ResponseBuilderDependency,
 ) -> ApiaryResponse:
     apiary = service.get_apiary(service.load_apiaries(session, user_id), apiary_id)
-    return build_apiary_responses(session, [apiary], weather_cache, now)[0]
+    return builder.build_apiary(session, apiary, now)
 
 
 @router.post("", status_code=201)
@@ -63,7 +55,7 @@ def create_apiary(
     now: NowDependency,
     today: TodayDependency,
     session: SessionDependency,
-    weather_cache: WeatherCacheDependency,
+    builder: ResponseBuilderDependency,
 ) -> ApiaryResponse:
     """Create an apiary with its default alert rules. A repeated `id` updates that apiary."""
     apiaries = service.lock_apiaries(session, user.id)
@@ -74,7 +66,7 @@ def create_apiary(
     elif service.update_apiary(session, apiaries, apiary, body, now).is_cell_changed:
         reset_rules_after_move(session, apiary, today)
     session.commit()
-    return build_apiary_responses(session, [apiary], weather_cache, now)[0]
+    return builder.build_apiary(session, apiary, now)
 
 
 @router.put("/{apiaryId}")
@@ -85,14 +77,14 @@ def update_apiary(
     now: NowDependency,
     today: TodayDependency,
     session: SessionDependency,
-    weather_cache: WeatherCacheDependency,
+    builder: ResponseBuilderDependency,
 ) -> ApiaryResponse:
     apiaries = service.lock_apiaries(session, user.id)
     apiary = service.get_apiary(apiaries, apiary_id)
     if service.update_apiary(session, apiaries, apiary, body, now).is_cell_changed:
         reset_rules_after_move(session, apiary, today)
     session.commit()
-    return build_apiary_responses(session, [apiary], weather_cache, now)[0]
+    return builder.build_apiary(session, apiary, now)
 
 
 @router.delete("/{apiaryId}", status_code=204)

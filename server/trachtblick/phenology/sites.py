@@ -12,7 +12,7 @@ from trachtblick.grid.series import CellSeries
 from trachtblick.phenology.plants import PlantId
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class CellWeather:
     """The temperatures of some cells, in the order of `series.cell_ids`."""
 
