@@ -36,18 +36,19 @@ function findBundleProblems(platform: string, outputDirectory: string): string[]
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${ROOT_DIRECTORY}`,
+    `--assets-dest=${outputDirectory}`,
   );
   const hermescArguments = ['-O', '-w', '-emit-binary', `-out=${bundlePath}.hbc`, bundlePath];
   execFileSync(HERMESC_PATH, hermescArguments, { stdio: 'inherit' });
 
   const bundle = readFileSync(bundlePath, 'utf8');
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  if (!sources.includes('index.js')) {
-    throw new Error('The source map does not list its modules relative to the repository.');
+  const modulePaths = sources.map(source => path.relative(ROOT_DIRECTORY, source));
+  if (!modulePaths.includes('index.js')) {
+    throw new Error(`The source map of ${platform} does not list index.js.`);
   }
   return [
-    ...sources.filter(source => DEVELOPMENT_MODULE_PATTERN.test(source)),
+    ...modulePaths.filter(modulePath => DEVELOPMENT_MODULE_PATTERN.test(modulePath)),
     ...readTestLoginValues().filter(value => bundle.includes(value)),
   ].map(finding => `The bundle contains ${finding}`);
 }

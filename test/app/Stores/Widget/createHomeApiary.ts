@@ -25,7 +25,7 @@ export function createHomeApiary(fields: Partial<ApiaryResponse> = {}): ApiaryRe
     updatedAt: '2026-01-05T10:00:00Z',
     cellId: '112_087',
     today: '2026-04-16',
-    gts: 338.7,
+    gts: 338.2,
     observedThrough: '2026-04-15',
     isStale: false,
     daysAheadOfNormal: 3,
