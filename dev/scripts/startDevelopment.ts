@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { isMatch } from 'date-fns';
 
 import { findFreePort, formatLoopbackUrl, LOOPBACK_HOST } from './network';
 import { PYTHON_PATH, SERVER_DIRECTORY } from './python';
@@ -41,6 +42,9 @@ function parseOptions() {
 
 function formatWeatherOptions(options: ReturnType<typeof parseOptions>): string[] {
   const { 'current-date': currentDate, 'station-data-directory': directory } = options;
+  if (currentDate && !isMatch(currentDate, 'yyyy-MM-dd')) {
+    throw new Error(`--current-date must be a date like 2018-04-16, not "${currentDate}".`);
+  }
   return [
     ...(currentDate ? [`--current-date=${currentDate}`] : []),
     ...(directory ? [`--station-data-directory=${path.resolve(directory)}`] : []),

@@ -133,6 +133,6 @@ if __name__ == "__main__":
         cli()
     except (ScenarioError, StationFileError) as error:
         sys.exit(str(error))
-    except (psycopg.OperationalError, psycopg.errors.InsufficientPrivilege) as error:
+    except (psycopg.OperationalError, psycopg.ProgrammingError) as error:
         cause = str(error).splitlines()[0]
         sys.exit(f"Start PostgreSQL and set DATABASE_URL to a role with CREATEDB ({cause}).")
