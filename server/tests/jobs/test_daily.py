@@ -5,6 +5,7 @@ from datetime import date, timedelta
 
 import pytest
 
+from tests.grid.factories import store_daily_means
 from tests.jobs.factories import (
     FailingForecastProvider,
     load_kassel_gts,
@@ -116,6 +117,15 @@ def test_failed_archive_is_retried_after_the_network_is_current(run_job, dwd, cl
     run_job()
 
     assert load_kassel_gts(session, "2025-12-31") == 1370
+
+
+def test_run_publishes_the_previous_season_that_an_interrupted_run_stored(run_job, session):
+    store_daily_means(session, date(2025, 1, 1), [4] * 365)
+    session.commit()
+
+    run_job()
+
+    assert load_kassel_gts(session, "2025-03-01") == 150
 
 
 def test_run_on_1_january_completes_the_previous_season(run_job, clock, session):

@@ -2,7 +2,7 @@ import signal
 import subprocess
 import sys
 import time
-from contextlib import ExitStack
+from contextlib import ExitStack, closing
 from dataclasses import replace
 from datetime import timedelta
 
@@ -99,12 +99,15 @@ def respond_slowly(_request):
 )
 def test_broken_feed_makes_only_its_country_stale(engine, providers, clock, client, handler):
     clock.now = parse_local_time("2026-02-24T07:00")
-    with run_feed_server() as server, stamina.set_testing(True):
+    limits = DownloadLimits(idle_timeout_seconds=0.1)
+    with (
+        run_feed_server() as server,
+        closing(Downloader(server.get_settings().dwd_base_url, limits)) as downloader,
+        stamina.set_testing(True),
+    ):
         server.routes[dwd_feed.RECENT_DIRECTORY] = handler
         server.routes[dwd_feed.TEN_MINUTE_DIRECTORY] = handler
-        limits = DownloadLimits(idle_timeout_seconds=0.1)
-        provider = DwdProvider(Downloader(server.get_settings().dwd_base_url, limits))
-        observations = [provider, *providers.observations[1:]]
+        observations = [DwdProvider(downloader), *providers.observations[1:]]
 
         run_daily_job(engine, replace(providers, observations=observations), clock)
 

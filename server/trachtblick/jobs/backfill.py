@@ -38,15 +38,16 @@ def run_backfill(
 def _import_network(
     session: Session, provider: ObservationProvider, seasons: range, today: date, progress: Progress
 ) -> None:
-    # The archives can end up to two seasons ago.
-    if seasons[-1] >= today.year - 2:
-        store_observations(session, provider.fetch_recent_series(today))
-        session.commit()
     archive_ids = provider.list_archive_ids(seasons, today)
     stored_ids = progress.track(
         import_archives(session, provider, archive_ids),
         total=len(archive_ids),
         description=f"Importing {provider.network}",
     )
-    if failed_ids := set(archive_ids).difference(stored_ids):
+    failed_ids = set(archive_ids).difference(stored_ids)
+    # The archives can end up to two seasons ago.
+    if seasons[-1] >= today.year - 2:
+        store_observations(session, provider.fetch_recent_series(today))
+        session.commit()
+    if failed_ids:
         raise ProviderError(f"{len(failed_ids)} of {len(archive_ids)} archives failed")

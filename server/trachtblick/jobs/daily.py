@@ -49,13 +49,14 @@ def run_daily_job(
         if not due_feeds:
             return []
 
-        seasons = {today.year}
+        # The recent feeds also revise the previous season.
+        seasons = {max(FIRST_SEASON, today.year - 1), today.year}
         downloaded_feeds: set[str] = set()
         for provider in providers.observations:
             if provider.network in due_feeds:
                 open_seasons = _get_open_seasons(session, provider.network, update_times, today)
                 with _isolate_failure(session, provider.network):
-                    seasons |= store_observations(session, provider.fetch_recent_series(today))
+                    store_observations(session, provider.fetch_recent_series(today))
                     session.commit()
                     seasons.update(open_seasons)
                     _import_missing_archives(session, provider, open_seasons, today)
