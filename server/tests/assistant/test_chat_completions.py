@@ -7,6 +7,7 @@ from contextlib import suppress
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 
 import pytest
+from pydantic import ValidationError
 
 from tests.apiaries.factories import BERN, create_apiary
 from tests.grid.factories import publish_uniform_weather
@@ -77,6 +78,15 @@ def test_request_holds_only_instructions_question_and_home_gts(
             {"role": "user", "content": "Wann blüht der Raps?"},
         ],
     }
+
+
+def test_home_gts_is_rounded_as_in_the_app(session, clock, user, model_server, ask_question):
+    publish_uniform_weather(session, clock.now, daily_mean_c=4.01)  # GTS 330.8
+    create_apiary(session, user, is_home=True)
+
+    ask_question()
+
+    assert model_server.request_body["messages"][0]["content"].endswith("apiary is 331.")
 
 
 def test_request_has_no_gts_without_home_apiary(model_server, ask_question):
@@ -156,7 +166,11 @@ def test_no_settings_give_no_model():
 
 
 def test_incomplete_settings_are_rejected():
-    settings = AssistantSettings(assistant_base_url=None, assistant_model="test-model")
+    with pytest.raises(ValidationError, match="ASSISTANT_BASE_URL and ASSISTANT_MODEL"):
+        AssistantSettings(assistant_base_url=None, assistant_model="test-model")
 
-    with pytest.raises(ValueError, match="ASSISTANT_BASE_URL and ASSISTANT_MODEL"):
-        create_language_model(settings)
+
+@pytest.mark.parametrize("api_key", ["test-key\n", "„test-key“"])
+def test_api_key_that_is_invalid_in_a_header_is_rejected(api_key):
+    with pytest.raises(ValidationError, match="must be printable ASCII"):
+        AssistantSettings(assistant_api_key=api_key)

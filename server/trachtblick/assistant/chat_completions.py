@@ -1,10 +1,19 @@
 """The adapter for an OpenAI-compatible chat endpoint."""
 
 import asyncio
-from typing import Annotated
+import re
+from typing import Annotated, Self
 
 import httpx
-from pydantic import BaseModel, Field, HttpUrl, SecretStr, ValidationError
+from pydantic import (
+    BaseModel,
+    Field,
+    HttpUrl,
+    SecretStr,
+    ValidationError,
+    field_validator,
+    model_validator,
+)
 
 from trachtblick.assistant.language_model import LanguageModel, LanguageModelError
 from trachtblick.core.schemas import UserText
@@ -14,12 +23,27 @@ TIMEOUT_SECONDS = 30.0
 MAX_ANSWER_TOKENS = 700
 MAX_ANSWER_LENGTH = 4000
 MAX_RESPONSE_BYTES = 256 * 1024
+# What an HTTP header can carry as a bearer token.
+API_KEY_PATTERN = re.compile(r"[!-~]+")
 
 
 class AssistantSettings(EnvironmentSettings):
     assistant_base_url: HttpUrl | None = None
     assistant_model: str | None = None
     assistant_api_key: SecretStr | None = None
+
+    @field_validator("assistant_api_key")
+    @classmethod
+    def check_api_key(cls, api_key: SecretStr | None) -> SecretStr | None:
+        if api_key and not API_KEY_PATTERN.fullmatch(api_key.get_secret_value()):
+            raise ValueError("it must be printable ASCII without spaces or line breaks")
+        return api_key
+
+    @model_validator(mode="after")
+    def check_endpoint(self) -> Self:
+        if (self.assistant_base_url is None) != (self.assistant_model is None):
+            raise ValueError("set both ASSISTANT_BASE_URL and ASSISTANT_MODEL, or neither")
+        return self
 
 
 class CompletionMessage(BaseModel):
@@ -90,10 +114,8 @@ class ChatCompletionsModel:
 
 def create_language_model(settings: AssistantSettings) -> LanguageModel | None:
     """Return the configured model, or None when the operator has configured none."""
-    if settings.assistant_base_url is None and settings.assistant_model is None:
-        return None
     if settings.assistant_base_url is None or settings.assistant_model is None:
-        raise ValueError("Set both ASSISTANT_BASE_URL and ASSISTANT_MODEL, or neither.")
+        return None
     return ChatCompletionsModel(
         str(settings.assistant_base_url), settings.assistant_model, settings.assistant_api_key
     )

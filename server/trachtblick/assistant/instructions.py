@@ -1,13 +1,12 @@
 """The system message of every model request."""
 
-import math
 from datetime import date
 from uuid import UUID
 
 from sqlmodel import Session, select
 
 from trachtblick.apiaries.models import Apiary
-from trachtblick.grid.schemas import to_optional_floats
+from trachtblick.grid.schemas import to_optional_ints
 from trachtblick.grid.series import load_cell_series
 from trachtblick.phenology.plants import PLANTS
 
@@ -34,8 +33,7 @@ def load_home_gts(session: Session, user_id: UUID, today: date) -> int | None:
     if cell_id is None:
         return None
     series = load_cell_series(session, [cell_id], as_of=today, today=today)
-    [gts] = to_optional_floats(series.current_gts)
-    return None if gts is None else math.floor(gts)
+    return to_optional_ints(series.current_gts)[0]
 
 
 def build_instructions(home_gts: int | None) -> str:
