@@ -1,7 +1,8 @@
 import gzip
 import itertools
 import time
-from contextlib import ExitStack, closing
+from contextlib import ExitStack, closing, suppress
+from socketserver import BaseRequestHandler
 from threading import Event
 
 import pytest
@@ -81,6 +82,21 @@ def test_slow_transfer_times_out(feed_server, create_downloader):
             yield b"1"
 
     feed_server.routes["/file"] = lambda request: Response(generate_slow_body())
+
+    with pytest.raises(UnavailableError, match=r"exceeds 0\.05 seconds"):
+        create_downloader(total_timeout_seconds=0.05).fetch_file("file", int)
+
+
+def test_slow_response_headers_time_out(feed_server, create_downloader):
+    class SlowHeaderHandler(BaseRequestHandler):
+        def handle(self):
+            with suppress(ConnectionError):
+                self.request.sendall(b"HTTP/1.1 200 OK\r\nServer: ")
+                for _ in range(200):
+                    time.sleep(0.01)
+                    self.request.sendall(b"x")
+
+    feed_server.RequestHandlerClass = SlowHeaderHandler
 
     with pytest.raises(UnavailableError, match=r"exceeds 0\.05 seconds"):
         create_downloader(total_timeout_seconds=0.05).fetch_file("file", int)

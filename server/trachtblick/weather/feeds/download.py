@@ -1,12 +1,14 @@
 """HTTP downloads with timeouts, size limits, rate limits and retries."""
 
-import time
+import asyncio
 from collections.abc import Callable
+from contextlib import ExitStack
 from dataclasses import dataclass
-from typing import Any, NamedTuple, TypeVar
+from typing import Any, NamedTuple, TypeVar, cast
 
 import httpx
 import stamina
+from anyio.from_thread import start_blocking_portal
 from pyrate_limiter import Limiter, Rate
 
 from trachtblick.weather.feeds.formats import SizeLimitError
@@ -26,6 +28,7 @@ class DownloadLimits:
     maximum_bytes: int = 30_000_000
     # Applies to connecting and to each read.
     idle_timeout_seconds: float = 30
+    # Applies to one attempt, from connecting to the end of the body.
     total_timeout_seconds: float = 120
     rates: tuple[Rate, ...] = ()
     # The longest wait for `rates` to permit a request.
@@ -64,14 +67,19 @@ class Downloader:
         self._limits = limits
         self._limiter = Limiter(list(limits.rates)) if limits.rates else None
         self._cache: dict[str, _CacheEntry] = {}
-        self._client = httpx.Client(
+        self._client = httpx.AsyncClient(
             base_url=base_url,
             timeout=limits.idle_timeout_seconds,
             headers={"User-Agent": USER_AGENT},
         )
+        # The timeouts of httpx apply per read, and only an asynchronous request can be cancelled
+        # at a deadline. The portal runs the requests of all threads on one event loop.
+        self._exit_stack = ExitStack()
+        self._portal = self._exit_stack.enter_context(start_blocking_portal())
+        self._exit_stack.callback(self._portal.call, self._client.aclose)
 
     def close(self) -> None:
-        self._client.close()
+        self._exit_stack.close()
         if self._limiter:
             self._limiter.close()
 
@@ -100,15 +108,17 @@ class Downloader:
             raise ProviderError(f"{label}: the request quota is exhausted")
         cache_entry = self._cache.get(path) if use_etag else None
         headers = {"If-None-Match": cache_entry.etag} if cache_entry else {}
-        result: Result
         try:
-            with self._client.stream("GET", path, headers=headers) as response:
-                if cache_entry and response.status_code == httpx.codes.NOT_MODIFIED:
-                    result = cache_entry.result
-                    return result
-                _check_status(label, response)
-                content = self._read_body(response)
+            response, content = self._portal.call(self._download, path, headers)
+            if cache_entry and response.status_code == httpx.codes.NOT_MODIFIED:
+                return cast(Result, cache_entry.result)
+            _check_status(label, response)
+            if not content:
+                raise ValueError("the body is empty")
             result = parse(content)
+        except TimeoutError as error:
+            seconds = self._limits.total_timeout_seconds
+            raise UnavailableError(f"{label}: the transfer exceeds {seconds} seconds") from error
         except httpx.RequestError as error:
             raise UnavailableError(f"{label}: {error!r}") from error
         except SizeLimitError as error:
@@ -119,21 +129,17 @@ class Downloader:
             self._cache[path] = _CacheEntry(response.headers["ETag"], result)
         return result
 
-    def _read_body(self, response: httpx.Response) -> bytes:
-        # httpx restarts its timeout with every chunk, so a slow transfer needs its own deadline.
-        deadline = time.monotonic() + self._limits.total_timeout_seconds
+    async def _download(self, path: str, headers: dict[str, str]) -> tuple[httpx.Response, bytes]:
         content = bytearray()
-        for chunk in response.iter_bytes():
-            content += chunk
-            if len(content) > self._limits.maximum_bytes:
-                raise SizeLimitError(f"the body exceeds {self._limits.maximum_bytes:,} bytes")
-            if time.monotonic() > deadline:
-                raise httpx.ReadTimeout(
-                    f"the transfer exceeds {self._limits.total_timeout_seconds} seconds"
-                )
-        if not content:
-            raise ValueError("the body is empty")
-        return bytes(content)
+        async with (
+            asyncio.timeout(self._limits.total_timeout_seconds),
+            self._client.stream("GET", path, headers=headers) as response,
+        ):
+            async for chunk in response.aiter_bytes():
+                content += chunk
+                if len(content) > self._limits.maximum_bytes:
+                    raise SizeLimitError(f"the body exceeds {self._limits.maximum_bytes:,} bytes")
+        return response, bytes(content)
 
 
 def _check_status(label: str, response: httpx.Response) -> None:
