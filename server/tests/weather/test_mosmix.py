@@ -92,6 +92,11 @@ def test_run_from_the_future_is_refused(fetch_run):
         fetch_run(build_placemark("A1"), issued_at=datetime(2062, 4, 16, 2, tzinfo=UTC))
 
 
+def test_feed_that_stopped_updating_is_refused(fetch_run):
+    with pytest.raises(ProviderError, match="run is from 2026-04-14"):
+        fetch_run(build_placemark("A1"), issued_at=datetime(2026, 4, 14, 23, tzinfo=UTC))
+
+
 def test_malformed_xml_is_refused(fetch_run):
     with pytest.raises(ProviderError, match="invalid KML"):
         fetch_run(build_placemark("A1"), "<kml:Placemark>")

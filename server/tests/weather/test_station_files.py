@@ -84,6 +84,19 @@ def test_file_without_values_is_refused(read_content):
         read_content(HEADER)
 
 
+def test_file_in_tenths_of_a_degree_is_refused(read_content):
+    rows = "dwd,433,2020-03-01,35\ndwd,433,2020-03-02,62\ndwd,433,2020-03-03,104\n"
+
+    with pytest.raises(StationFileError, match=r"2 of 3 values are outside .* must be in °C"):
+        read_content(HEADER + rows)
+
+
+def test_one_sensor_error_does_not_refuse_the_file(read_content):
+    [series] = read_content(HEADER + ROW + "dwd,00433,2020-03-02,44.9\n")
+
+    assert series.means_c.tolist() == [-1.5, 44.9]
+
+
 def test_truncated_compressed_file_is_refused(read_content):
     with pytest.raises(StationFileError, match=r"daily_mean_2020\.csv\.gz: cannot be read"):
         read_content(gzip.compress((HEADER + ROW).encode())[:-10], "daily_mean_2020.csv.gz")
@@ -105,6 +118,7 @@ def test_station_names_may_use_a_legacy_encoding(tmp_path):
     ("row", "expected_cause"),
     [
         ("dwd,1,A,513,9.5,230", "lat 513.0 is outside -90 to 90"),
+        ("dwd,1,A,9.5,51.3,230", "lat 9.5 and lon 51.3 are swapped"),
         ("dwd,1,A,51.3,9.5,1.230", "elevation_m '1.230' is ambiguous"),
         ("dwd,433,A,50,9.5,230", "dwd station 00433 is repeated with another position"),
     ],

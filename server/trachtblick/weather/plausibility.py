@@ -1,4 +1,4 @@
-"""The range check that observed and forecast daily means pass before they are stored."""
+"""Range checks of daily means and station coordinates."""
 
 import logging
 
@@ -7,6 +7,9 @@ from numpy.typing import NDArray
 
 MINIMUM_MEAN_C = -45
 MAXIMUM_MEAN_C = 38
+# Germany, Austria and Switzerland with the interpolation radius of 60 km around them.
+REGION_LATS = (45.1, 55.8)
+REGION_LONS = (4.8, 18.2)
 
 logger = logging.getLogger(__name__)
 
@@ -28,3 +31,7 @@ def check_means(
             dates[rejected_indexes[0]],
         )
     return is_plausible
+
+
+def is_in_region(lat: float, lon: float) -> bool:
+    return REGION_LATS[0] <= lat <= REGION_LATS[1] and REGION_LONS[0] <= lon <= REGION_LONS[1]

@@ -15,12 +15,14 @@ from pathlib import Path
 
 import numpy as np
 
+from trachtblick.weather.plausibility import MAXIMUM_MEAN_C, MINIMUM_MEAN_C, is_in_region
 from trachtblick.weather.providers import FIRST_SEASON, Network, Position, Quality, StationSeries
 
 STATIONS_FILE_NAME = "stations.csv"
 STATION_COLUMNS = ("network", "station_id", "lat", "lon", "elevation_m")
 OBSERVATION_COLUMNS = ("network", "station_id", "date", "mean_temperature_c")
 MAXIMUM_FILE_BYTES = 100_000_000
+MAXIMUM_IMPLAUSIBLE_SHARE = 0.5
 DELIMITERS = ",;\t"
 DWD_STATION_ID_LENGTH = 5
 STATION_ID_PATTERN = re.compile(r"[\w.-]{1,32}", re.ASCII)
@@ -56,6 +58,8 @@ def read_stations(directory: Path) -> dict[StationKey, Position]:
                 _parse_number("lon", lon),
                 _parse_elevation(elevation_m),
             )
+            if is_in_region(lat=position.lon, lon=position.lat):
+                raise ValueError(f"lat {position.lat} and lon {position.lon} are swapped")
             if positions.setdefault(key, position) != position:
                 raise ValueError(f"{key[0]} station {key[1]} is repeated with another position")
     if not positions:
@@ -79,7 +83,7 @@ def read_observation_file(path: Path, positions: dict[StationKey, Position]) -> 
                 raise ValueError(f"{key[0]} station {key[1]} has a second value for {iso_date}")
     if not means_by_station:
         raise StationFileError(f"{path}: no value below the header")
-    return [
+    station_series = [
         StationSeries(
             *key,
             position=positions[key],
@@ -89,6 +93,19 @@ def read_observation_file(path: Path, positions: dict[StationKey, Position]) -> 
         )
         for key, means in means_by_station.items()
     ]
+    _check_temperature_unit(path, station_series)
+    return station_series
+
+
+def _check_temperature_unit(path: Path, station_series: list[StationSeries]) -> None:
+    """In tenths of a degree or in °F, the cold days would pass the range check of the storage."""
+    means_c = np.concatenate([series.means_c for series in station_series])
+    implausible_count = np.count_nonzero((means_c < MINIMUM_MEAN_C) | (means_c > MAXIMUM_MEAN_C))
+    if implausible_count > MAXIMUM_IMPLAUSIBLE_SHARE * len(means_c):
+        raise StationFileError(
+            f"{path}: {implausible_count} of {len(means_c)} values are outside {MINIMUM_MEAN_C} "
+            f"to {MAXIMUM_MEAN_C}; mean_temperature_c must be in °C, or empty if missing"
+        )
 
 
 @contextmanager

@@ -7,7 +7,8 @@ from numpy.typing import NDArray
 
 from trachtblick.weather.feeds.download import Downloader, DownloadLimits
 from trachtblick.weather.feeds.mosmix_parser import HourlyRun, parse_kmz
-from trachtblick.weather.providers import ForecastRun, Position, ProviderError, StationForecast
+from trachtblick.weather.plausibility import is_in_region
+from trachtblick.weather.providers import ForecastRun, ProviderError, StationForecast
 
 LIMITS = DownloadLimits(maximum_bytes=150_000_000, total_timeout_seconds=600)
 LATEST_RUN_PATH = "MOSMIX_S/all_stations/kml/MOSMIX_S_LATEST_240.kmz"
@@ -17,9 +18,6 @@ NIGHT_FIRST_HOUR = 18
 NIGHT_LAST_HOUR = 7
 MINIMUM_HOURLY_TEMPERATURE_C = -90
 MAXIMUM_HOURLY_TEMPERATURE_C = 60
-# Germany, Austria and Switzerland with the interpolation radius of 60 km around them.
-REGION_LATS = (45.1, 55.8)
-REGION_LONS = (4.8, 18.2)
 
 
 class MosmixProvider:
@@ -31,6 +29,9 @@ class MosmixProvider:
         # A stored run from the future would take precedence over every later one.
         if run.issued_at.date() > today + timedelta(days=1):
             raise ProviderError(f"the MOSMIX issue time {run.issued_at} is after {today}")
+        # A feed that has stopped updating still answers, and would count as up to date.
+        if run.issued_at.date() < today - timedelta(days=1):
+            raise ProviderError(f"the latest MOSMIX run is from {run.issued_at}, before yesterday")
         return summarize_run(run)
 
 
@@ -42,16 +43,9 @@ def summarize_run(run: HourlyRun) -> ForecastRun:
             station_id, station.position, *_summarize_hours(station.temperatures_c, first_step.hour)
         )
         for station_id, station in run.stations.items()
-        if _is_in_region(station.position)
+        if is_in_region(station.position.lat, station.position.lon)
     ]
     return ForecastRun(run.issued_at, first_step.date(), first_step.hour == 0, stations)
-
-
-def _is_in_region(position: Position) -> bool:
-    return (
-        REGION_LATS[0] <= position.lat <= REGION_LATS[1]
-        and REGION_LONS[0] <= position.lon <= REGION_LONS[1]
-    )
 
 
 def _summarize_hours(
