@@ -21,7 +21,7 @@ class StationSeason(SQLModel, table=True):
     lat: float = Field(primary_key=True)
     lon: float = Field(primary_key=True)
     elevation_m: float = Field(primary_key=True)
-    # Little-endian int16, in hundredths of a degree Celsius.
+    # Little-endian int16, in hundredths of a degree Celsius, or -32768 for a withdrawn value.
     means: bytes
     # uint8: a `Quality`, or 0 for a day without a value.
     qualities: bytes

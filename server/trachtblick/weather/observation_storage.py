@@ -18,6 +18,8 @@ from trachtblick.weather.providers import FIRST_SEASON, Position, Quality, Stati
 MEAN_DTYPE = "<i2"
 MEAN_UNITS_PER_DEGREE = 100
 MISSING_QUALITY = 0
+# Stored with a quality like a mean, so that a feed of lower quality cannot restore the value.
+WITHDRAWN_MEAN = -32768
 
 
 @dataclass(frozen=True)
@@ -52,8 +54,8 @@ class _Update(NamedTuple):
 def store_observations(session: Session, station_series: Iterable[StationSeries]) -> set[int]:
     """Merge the series into the stored days and return the seasons whose values changed.
 
-    A value replaces a stored one of equal or lower quality. A missing or implausible value
-    changes nothing. The caller commits.
+    A value or a withdrawal replaces a stored one of equal or lower quality. A missing or
+    implausible value changes nothing. The caller commits.
     """
     updates: dict[str, dict[_StationSeasonKey, list[_Update]]] = defaultdict(
         lambda: defaultdict(list)
@@ -80,13 +82,14 @@ def load_observations(session: Session, season: int) -> SeasonObservations:
     shape = (len(rows), _count_days(season))
     means = np.frombuffer(b"".join(row.means for row in rows), MEAN_DTYPE).reshape(shape)
     qualities = np.frombuffer(b"".join(row.qualities for row in rows), np.uint8).reshape(shape)
+    is_missing = (qualities == MISSING_QUALITY) | (means == WITHDRAWN_MEAN)
     return SeasonObservations(
         networks=np.array([row.network for row in rows], dtype=np.str_),
         station_ids=np.array([row.station_id for row in rows], dtype=np.str_),
         lats=np.array([row.lat for row in rows], dtype=np.float64),
         lons=np.array([row.lon for row in rows], dtype=np.float64),
         elevations_m=np.array([row.elevation_m for row in rows], dtype=np.float64),
-        means_c=np.where(qualities == MISSING_QUALITY, np.nan, means / MEAN_UNITS_PER_DEGREE),
+        means_c=np.where(is_missing, np.nan, means / MEAN_UNITS_PER_DEGREE),
     )
 
 
@@ -97,8 +100,9 @@ def _count_days(season: int) -> int:
 def _split_by_season(series: StationSeries) -> Iterator[tuple[int, _Update]]:
     label = f"{series.network} station {series.station_id}"
     is_plausible = check_means(label, series.dates, series.means_c)
-    dates = series.dates[is_plausible]
-    means = np.rint(series.means_c[is_plausible] * MEAN_UNITS_PER_DEGREE).astype(np.int16)
+    dates = np.concatenate([series.dates[is_plausible], series.withdrawn_dates])
+    means = np.full(len(dates), WITHDRAWN_MEAN, np.int16)
+    means[: is_plausible.sum()] = np.rint(series.means_c[is_plausible] * MEAN_UNITS_PER_DEGREE)
     years = dates.astype("datetime64[Y]")
     day_indexes = (dates - years).astype(np.int64)
     for year in np.unique(years[years >= np.datetime64(str(FIRST_SEASON))]):

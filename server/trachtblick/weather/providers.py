@@ -1,7 +1,7 @@
 """The interfaces of weather providers and the data that they return."""
 
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import date, datetime
 from enum import IntEnum, StrEnum
 from typing import Protocol
@@ -65,6 +65,10 @@ class StationSeries:
     quality: Quality
     dates: NDArray[np.datetime64]
     means_c: NDArray[np.float64]
+    # The days for which the provider states that no valid value exists.
+    withdrawn_dates: NDArray[np.datetime64] = field(
+        default_factory=lambda: np.array([], dtype="datetime64[D]")
+    )
 
 
 @dataclass(frozen=True)
