@@ -54,7 +54,10 @@ export function parseCoordinatePair(text: string): Coordinates | null {
     .find(Boolean)
     ?.slice(1);
   // Two whole numbers are one value with a decimal comma, such as "51,31" or "51, 31".
-  if (!components?.every(component => /\d\D+\d/.test(component))) {
+  if (
+    SINGLE_PATTERN.test(normalized) ||
+    !components?.every(component => /\d\D+\d/.test(component))
+  ) {
     return null;
   }
   const isLongitudeFirst = /[EOW]/.test(components[0]);

@@ -7,6 +7,7 @@ import {
   persistReducer,
   REHYDRATE,
 } from 'redux-persist';
+import type { ZodType } from 'zod';
 
 /** The format version of the persisted state. Raise it together with a migration. */
 const STATE_VERSION = 1;
@@ -16,18 +17,22 @@ type PersistOptions<State> = Partial<PersistConfig<State>> & { migrations?: Migr
 
 /**
  * Persists one slice under its own AsyncStorage key, so that a change rewrites that slice only
- * and an unreadable value resets that slice only.
+ * and a value that is unreadable or does not match `schema` resets that slice only.
  */
 export function persistSlice<State>(
   key: string,
   reducer: Reducer<State>,
+  schema: ZodType,
   { migrations = {}, ...options }: PersistOptions<State> = {},
 ): Reducer<State> {
-  const config = {
+  const config: PersistConfig<State> = {
     key,
     storage: AsyncStorage,
     version: STATE_VERSION,
-    migrate: createMigrate(migrations),
+    async migrate(storedState, version) {
+      const state = await createMigrate(migrations)(storedState, version);
+      return schema.safeParse(state).success ? state : undefined;
+    },
     throttle: WRITE_THROTTLE_MS,
     // After a timeout, redux-persist would overwrite the stored value with the initial state.
     timeout: 0,

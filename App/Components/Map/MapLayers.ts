@@ -37,7 +37,7 @@ export function createCellLayers(fillColor: MapExpression, isHatched: boolean): 
       paint: {
         'fill-color': fillColor,
         'fill-antialias': false,
-        'fill-opacity': fadeWithZoom(1, 0.6),
+        'fill-opacity': ['interpolate', ['linear'], ['zoom'], 7, 1, 9, 0.6, 13, 0.2],
       },
     },
     {

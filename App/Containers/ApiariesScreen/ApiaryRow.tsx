@@ -7,10 +7,9 @@ import { Card } from '../../Components/Card';
 import { Icon } from '../../Components/Icon';
 import { Touchable } from '../../Components/Touchable';
 import { describeUpcomingBloom, findNextBloom } from '../../Helpers/BloomTexts';
-import type { IsoDate } from '../../Helpers/Dates';
+import { countDaysBetween, getSeason, type IsoDate } from '../../Helpers/Dates';
 import { useFormatter } from '../../Helpers/Formatter';
 import type { ApiaryResponse } from '../../Models/Generated/api';
-import { PLANTS_BY_ID } from '../../Models/Plants';
 import { getContrastingTextColor, getGtsColor } from '../../Theme';
 import { useStyles } from './ApiariesScreenStyle';
 
@@ -28,6 +27,20 @@ function getMissingBloomKey({
     return 'noData';
   }
   return plants.some(plant => plant.bloomWindow !== null) ? 'seasonOver' : 'noEstimate';
+}
+
+/** How much of the time from the previous bloom, or New Year, to `nextDate` has passed. */
+function getBloomProgressPercent({ plants, today }: ApiaryResponse, nextDate: IsoDate): number {
+  const bloomDates = plants.flatMap(plant => plant.bloomWindow?.expectedDate ?? []);
+  const previousDate =
+    bloomDates
+      .filter(date => date < today)
+      .sort()
+      .at(-1) ?? `${getSeason(today)}-01-01`;
+  return (
+    (100 * countDaysBetween(previousDate, today)) /
+    Math.max(1, countDaysBetween(previousDate, nextDate))
+  );
 }
 
 export function ApiaryRow({ apiary, today, onPress }: ApiaryRowProps): ReactElement {
@@ -74,13 +87,13 @@ export function ApiaryRow({ apiary, today, onPress }: ApiaryRowProps): ReactElem
           <AppText variant="secondary" color="textSecondary">
             {bloomText}
           </AppText>
-          {nextBloom && apiary.gts !== null && (
+          {nextBloom?.bloomWindow && (
             <View style={styles.progressTrack}>
               <View
                 style={[
                   styles.progressBar,
                   {
-                    width: `${Math.min(100, (100 * apiary.gts) / PLANTS_BY_ID[nextBloom.plantId].bloomGts)}%`,
+                    width: `${getBloomProgressPercent(apiary, nextBloom.bloomWindow.expectedDate)}%`,
                   },
                 ]}
               />

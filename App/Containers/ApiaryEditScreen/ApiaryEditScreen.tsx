@@ -73,11 +73,7 @@ export function ApiaryEditScreen({ route: { params } }: ScreenProps<'ApiaryEdit'
       return;
     }
     const request = { ...fields, id: apiaryId };
-    let { error } = await (apiary ? updateApiary(request) : createApiary(request));
-    if (!error && !apiary && saveError) {
-      // The failed attempt may have created the apiary, with the input of that time.
-      ({ error } = await updateApiary(request));
-    }
+    const { error } = await (apiary ? updateApiary(request) : createApiary(request));
     setSaveError(error);
     setIsFinished(!error);
   }

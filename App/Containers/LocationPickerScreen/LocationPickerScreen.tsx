@@ -1,19 +1,22 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../Components/Button';
 import { ApiaryPin } from '../../Components/Map/ApiaryPin';
+import { createGtsFill, STANDARD_GTS_RANGE } from '../../Components/Map/ColorScales';
 import { COVERAGE_CAMERA, CoverageMap } from '../../Components/Map/CoverageMap';
 import { Notice } from '../../Components/Notice';
 import { Screen } from '../../Components/Screen';
 import { useFormatter } from '../../Helpers/Formatter';
 import { findCellIndex } from '../../Models/Cells';
 import type { MapCamera } from '../../Services/MapService';
+import { selectGridOutlook } from '../../Stores/Grid/GridSlice';
+import { useAppSelector } from '../../Stores/Hooks';
 import { spacing } from '../../Theme';
 import type { ScreenProps } from '../Root/Routes';
 
-const KNOWN_POSITION_ZOOM = 8;
+const KNOWN_POSITION_ZOOM = 6.5;
 const MAP_PADDING = { top: spacing.single, bottom: spacing.single };
 
 export function LocationPickerScreen({
@@ -27,6 +30,18 @@ export function LocationPickerScreen({
     coordinates ? { center: coordinates, zoom: KNOWN_POSITION_ZOOM } : COVERAGE_CAMERA,
   );
   const isCovered = coordinates !== undefined && findCellIndex(coordinates) !== null;
+  const outlook = useAppSelector(selectGridOutlook);
+  const heatmap = useMemo(
+    () =>
+      outlook
+        ? {
+            frames: [outlook.days[0].gts],
+            fillColor: createGtsFill(0, STANDARD_GTS_RANGE),
+            isHatched: false,
+          }
+        : undefined,
+    [outlook],
+  );
 
   function confirmPosition(): void {
     const isChanged = coordinates !== params?.coordinates;
@@ -55,6 +70,7 @@ export function LocationPickerScreen({
   return (
     <Screen title={t('picker.title')} isScrollable={false} footer={footer}>
       <CoverageMap
+        heatmap={heatmap}
         camera={camera}
         padding={MAP_PADDING}
         markers={

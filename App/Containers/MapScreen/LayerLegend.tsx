@@ -6,7 +6,7 @@ import { AppText } from '../../Components/AppText';
 import { Icon } from '../../Components/Icon';
 import { Touchable } from '../../Components/Touchable';
 import { BLOOM_CLASS_COLORS, GTS_RAMP, NORMAL_RAMP } from '../../Theme';
-import { LEGEND_INTERVAL_COUNT, NORMAL_RANGE } from './ColorScales';
+import { LEGEND_INTERVAL_COUNT, NORMAL_RANGE } from '../../Components/Map/ColorScales';
 import { PANEL_FONT_SCALE, useStyles } from './MapScreenStyle';
 import { RampLegend } from './RampLegend';
 import type { GtsScale } from './useGtsScale';

@@ -20,7 +20,7 @@ export function MapScreen(): ReactElement {
   const notice = outlook && checkedAt !== null && (
     <DataNotice
       query={{ fulfilledTimeStamp: checkedAt, isError, refetch }}
-      staleDate={outlook.isStale ? findCommonObservedDate(outlook) : null}
+      staleDate={outlook.isStale || isError ? findCommonObservedDate(outlook) : null}
     />
   );
   return (

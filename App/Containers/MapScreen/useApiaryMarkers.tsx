@@ -12,18 +12,21 @@ export function useApiaryMarkers(): MapMarker[] {
   const { data: apiaries } = useGetApiariesQuery();
   return useMemo(
     () =>
-      (apiaries ?? []).map(({ id, name, lat, lon, isHome }) => ({
-        id,
-        lat,
-        lon,
-        element: (
-          <ApiaryPin
-            label={isHome ? t('homeApiary', { name }) : name}
-            isHome={isHome}
-            onPress={() => navigation.navigate('ApiaryDetail', { apiaryId: id })}
-          />
-        ),
-      })),
+      // The last marker is drawn on top.
+      [...(apiaries ?? [])]
+        .sort((a, b) => Number(a.isHome) - Number(b.isHome))
+        .map(({ id, name, lat, lon, isHome }) => ({
+          id,
+          lat,
+          lon,
+          element: (
+            <ApiaryPin
+              label={isHome ? t('homeApiary', { name }) : name}
+              isHome={isHome}
+              onPress={() => navigation.navigate('ApiaryDetail', { apiaryId: id })}
+            />
+          ),
+        })),
     [apiaries, navigation, t],
   );
 }

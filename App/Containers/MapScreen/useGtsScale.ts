@@ -8,7 +8,7 @@ import {
   isReadableOnStandardScale,
   STANDARD_GTS_RANGE,
   type ValueRange,
-} from './ColorScales';
+} from '../../Components/Map/ColorScales';
 
 export interface GtsScale {
   range: ValueRange;

@@ -7,7 +7,12 @@ import type { GridDay } from '../../Models/Generated/api';
 import { useGetBloomLayerQuery, useGetNormalLayerQuery } from '../../Stores/Grid/GridApi';
 import { selectBloomPlantId } from '../../Stores/Grid/GridSlice';
 import { useAppSelector } from '../../Stores/Hooks';
-import { createBloomFill, createGtsFill, createNormalFill, type ValueRange } from './ColorScales';
+import {
+  createBloomFill,
+  createGtsFill,
+  createNormalFill,
+  type ValueRange,
+} from '../../Components/Map/ColorScales';
 
 export const LAYER_NAMES = ['gts', 'bloom', 'normal', 'history'] as const;
 export type LayerName = (typeof LAYER_NAMES)[number];

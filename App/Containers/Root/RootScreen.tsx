@@ -14,6 +14,7 @@ import { useAppSelector } from '../../Stores/Hooks';
 import { selectIsSessionRestored } from '../../Stores/Session/SessionSlice';
 import { selectThemePreference } from '../../Stores/Settings/SettingsSlice';
 import { darkColors, lightColors, ThemeContext, type ThemeName } from '../../Theme';
+import { CrashBoundary } from './CrashBoundary';
 import { RootNavigator } from './RootNavigator';
 import type { ScreenParams } from './Routes';
 import { ToastHost } from './ToastHost';
@@ -55,13 +56,15 @@ export function RootScreen(): ReactElement | null {
   return (
     <ThemeContext value={themeName}>
       <StatusBar barStyle={themeName === 'dark' ? 'light-content' : 'dark-content'} />
-      <NavigationContainer
-        ref={navigationRef}
-        theme={NAVIGATION_THEMES[themeName]}
-        linking={LINKING}
-      >
-        <RootNavigator />
-      </NavigationContainer>
+      <CrashBoundary>
+        <NavigationContainer
+          ref={navigationRef}
+          theme={NAVIGATION_THEMES[themeName]}
+          linking={LINKING}
+        >
+          <RootNavigator />
+        </NavigationContainer>
+      </CrashBoundary>
       <ToastHost />
     </ThemeContext>
   );

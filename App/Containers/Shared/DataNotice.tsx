@@ -10,7 +10,7 @@ import { useAppSelector } from '../../Stores/Hooks';
 interface DataNoticeProps {
   /** The result of the query hook whose data is shown. */
   query: { fulfilledTimeStamp?: number; isError: boolean; refetch: () => unknown };
-  /** The last measured day, when the server reports its weather data as stale. */
+  /** The last measured day, when the weather data is out of date. */
   staleDate?: IsoDate | null;
 }
 

@@ -28,6 +28,7 @@ export const gridSlice = createSlice({
       state,
       action: PayloadAction<Pick<GridState, 'outlook' | 'etag' | 'checkedAt'>>,
     ) => ({ ...state, ...action.payload }),
+    gridCacheCleared: () => initialState,
     scaleToggled(state) {
       state.isScaleFitted = !state.isScaleFitted;
     },
@@ -44,7 +45,8 @@ export const gridSlice = createSlice({
   },
 });
 
-export const { bloomPlantChosen, outlookReceived, scaleToggled } = gridSlice.actions;
+export const { bloomPlantChosen, gridCacheCleared, outlookReceived, scaleToggled } =
+  gridSlice.actions;
 export const {
   selectBloomPlantId,
   selectGridCheckedAt,

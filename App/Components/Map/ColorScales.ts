@@ -1,5 +1,5 @@
 /** The colour rule of each map layer, as Mapbox expressions. */
-import { type CellValues, createFillColor } from '../../Components/Map/CellFeatures';
+import { type CellValues, createFillColor } from './CellFeatures';
 import type { MapExpression } from '../../Services/MapService';
 import { BLOOM_CLASS_COLORS, GTS_RAMP, GTS_RAMP_MAXIMUM, NORMAL_RAMP } from '../../Theme';
 
