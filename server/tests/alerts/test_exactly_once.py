@@ -5,12 +5,11 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import text
 from sqlmodel import select
 
 from tests.alerts.factories import advance_day, create_rule, load_alerts, publish_gts
+from tests.alerts.locks import wait_for_blocked_backend
 from tests.apiaries.factories import create_apiary
-from tests.waiting import wait_until
 from trachtblick.alerts.evaluation import BATCH_CELL_COUNT, evaluate_alerts
 from trachtblick.alerts.models import AlertRule
 from trachtblick.grid.cells import CELL_INDEXES, get_cell
@@ -28,9 +27,6 @@ from trachtblick.core.database import create_database_engine
 clock = FixedClock(datetime.fromisoformat(sys.argv[2]))
 evaluate_alerts(create_database_engine(sys.argv[1]), clock)
 """
-COUNT_BLOCKED_BACKENDS = text(
-    "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
 
 
 @pytest.fixture
@@ -64,7 +60,7 @@ def test_run_after_killed_worker_creates_the_rest(engine, session, settings, clo
     arguments = [sys.executable, "-c", WORKER_SCRIPT, settings.database_url, clock.now.isoformat()]
     with subprocess.Popen(arguments) as worker:
         try:
-            wait_until(lambda: session.scalar(COUNT_BLOCKED_BACKENDS), timeout_seconds=60)
+            wait_for_blocked_backend(session)
         finally:
             worker.kill()
     session.rollback()

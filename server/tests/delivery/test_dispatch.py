@@ -2,14 +2,16 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 
 import pytest
+from sqlalchemy import func
+from sqlmodel import select
 
 from dev.push_gateway import InMemoryPushGateway
 from tests.accounts.factories import create_user
 from tests.alerts.factories import create_notification
+from tests.alerts.locks import wait_for_blocked_backend
 from tests.apiaries.factories import create_apiary
 from tests.mail.fakes import InMemoryMailer
 from trachtblick.alerts.evaluation import ALERT_LOCK_NAME
-from trachtblick.core.database import hold_advisory_lock
 from trachtblick.mail.outbox import send_pending_mail
 
 
@@ -117,15 +119,17 @@ def test_delivery_starts_at_0630_local_time(
     assert sent_counts == [0, 1]
 
 
-def test_dispatch_waits_for_a_running_evaluation(
-    engine, session, apiary, push_gateway, run_dispatch
-):
-    create_notification(session, apiary, channels=["push"])
+def test_dispatch_waits_for_a_running_evaluation(session, apiary, push_gateway, run_dispatch):
+    create_notification(session, apiary, plant_id="hazel", channels=["push"])
+    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(ALERT_LOCK_NAME))))
 
-    with hold_advisory_lock(engine, ALERT_LOCK_NAME):
-        run_dispatch()
+    with ThreadPoolExecutor() as executor, session:
+        executor.submit(run_dispatch)
+        wait_for_blocked_backend(session)
+        # Its commit also releases the lock.
+        create_notification(session, apiary, plant_id="cherry", channels=["push"])
 
-    assert push_gateway.sent == []
+    assert [message.title for _, message in push_gateway.sent] == ["2 neue Meldungen zur Tracht"]
 
 
 def test_concurrent_and_repeated_runs_send_once(session, apiary, push_gateway, run_dispatch):

@@ -43,19 +43,20 @@ LOCK_SITES = text("""
     FOR SHARE OF apiary
 """)
 
-# One row per enabled rule that can still fire, with zero-based indexes and one flag per kind.
+# Per kind, the flat [site, plant] indexes of the enabled rules that can still fire this season.
 SELECT_OPEN_RULES = text("""
     SELECT
-        site.number - 1,
-        array_position(CAST(:plant_ids AS varchar[]), rule.plant_id) - 1,
-        coalesce(greatest(rule.last_forecast_season, rule.last_fired_season), 0) < :season,
-        coalesce(rule.last_fired_season, 0) < :season,
-        coalesce(rule.last_bloom_season, 0) < :season
+        array_agg(index) FILTER (
+            WHERE greatest(last_forecast_season, last_fired_season, 0) < :season
+        ) AS forecast,
+        array_agg(index) FILTER (WHERE coalesce(last_fired_season, 0) < :season) AS reached,
+        array_agg(index) FILTER (WHERE coalesce(last_bloom_season, 0) < :season) AS bloom
     FROM unnest(CAST(:apiary_ids AS uuid[])) WITH ORDINALITY AS site (id, number)
-    JOIN alert_rules AS rule ON rule.apiary_id = site.id
-    WHERE rule.enabled
-        AND least(coalesce(rule.last_fired_season, 0), coalesce(rule.last_bloom_season, 0))
-            < :season
+    JOIN alert_rules ON apiary_id = site.id AND enabled
+    CROSS JOIN LATERAL (
+        SELECT (site.number - 1) * :plant_count
+            + array_position(CAST(:plant_ids AS varchar[]), plant_id) - 1
+    ) AS flat (index)
 """)
 
 FIRE_ALERTS = """
@@ -138,13 +139,17 @@ def _load_open_masks(
     session: Session, sites: Sequence[Site], season: int
 ) -> dict[AlertKind, NDArray[np.bool_]]:
     """Return, per kind, a [site, plant] mask that is true where an alert can still fire."""
-    apiary_ids = [site.id for site in sites]
-    parameters = {"apiary_ids": apiary_ids, "plant_ids": PLANT_IDS, "season": season}
-    rows = session.connection().execute(SELECT_OPEN_RULES, parameters)
-    rules = np.array([tuple(row) for row in rows], dtype=int).reshape(-1, 2 + len(AlertKind))
-    masks = np.zeros((len(sites), len(PLANTS), len(AlertKind)), dtype=bool)
-    masks[rules[:, 0], rules[:, 1]] = rules[:, 2:]
-    return {kind: masks[:, :, index] for index, kind in enumerate(AlertKind)}
+    parameters = {
+        "apiary_ids": [site.id for site in sites],
+        "plant_ids": PLANT_IDS,
+        "plant_count": len(PLANTS),
+        "season": season,
+    }
+    flat_indexes = session.connection().execute(SELECT_OPEN_RULES, parameters).mappings().one()
+    masks = {kind: np.zeros((len(sites), len(PLANTS)), dtype=bool) for kind in AlertKind}
+    for kind, mask in masks.items():
+        mask.put(flat_indexes[kind] or [], True)
+    return masks
 
 
 def _build_alert_rows(

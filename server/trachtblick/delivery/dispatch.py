@@ -25,7 +25,6 @@ from trachtblick.mail.outbox import enqueue_mail
 
 DELIVERY_TIME = time(6, 30)
 BATCH_NOTIFICATION_COUNT = 500
-TRY_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtext(ALERT_LOCK_NAME)))
 
 
 def dispatch_alerts(
@@ -33,13 +32,12 @@ def dispatch_alerts(
 ) -> None:
     """Expire old pushes and, from DELIVERY_TIME on, give each user one push and one mail.
 
-    It does nothing while an evaluation runs, whose batches would split a user's digest.
+    It waits for a running evaluation, whose batches would split a user's digest.
     """
     while True:
-        now = clock.get_now()
         with open_session(engine) as session, session.begin():
-            if not session.exec(TRY_LOCK).one():
-                return
+            session.exec(select(func.pg_advisory_xact_lock(func.hashtext(ALERT_LOCK_NAME))))
+            now = clock.get_now()
             is_delivery_time = now.astimezone(LOCAL_TIME_ZONE).time() >= DELIVERY_TIME
             users = _lock_recipients(session) if is_delivery_time else []
             if not users:
