@@ -208,6 +208,14 @@ def test_new_season_starts_before_its_first_run(session):
     assert series.elevations_m[0] == pytest.approx(200)
 
 
+def test_new_season_has_no_sum_after_outdated_observations(session):
+    publish_uniform_weather(session, create_morning(2020, 12, 31))
+
+    series = load_series(session, create_morning(2026, 1, 10))
+
+    assert_array_equal(series.current_gts, [nan])
+
+
 def test_forecast_includes_29_february(session):
     now = create_morning(2024, 2, 28)
 

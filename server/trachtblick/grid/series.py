@@ -162,6 +162,9 @@ def _load_cell_observed_through(
 
 def _get_initial_gts(observed_through: date | None, as_of: date) -> float:
     """Return the GTS of a cell without an observed day: 0 while the season has only just begun."""
-    is_awaiting_first_day = observed_through is not None and observed_through.year < as_of.year
-    max_day_index = MAX_GAP_DAYS if is_awaiting_first_day else 0
-    return 0.0 if get_day_index(as_of) <= max_day_index else np.nan
+    is_awaiting_first_day = (
+        observed_through is not None
+        and observed_through.year < as_of.year
+        and (as_of - observed_through).days <= MAX_GAP_DAYS + 1
+    )
+    return 0.0 if is_awaiting_first_day or get_day_index(as_of) == 0 else np.nan
