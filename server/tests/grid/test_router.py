@@ -6,6 +6,7 @@ from tests.accounts.factories import create_auth_headers, create_user
 from tests.grid.factories import KASSEL_CELL_ID, publish_daily_means, publish_uniform_weather
 from tests.waiting import wait_until
 from trachtblick.grid.cells import CELL_INDEXES
+from trachtblick.grid.schemas import Grid
 
 KASSEL_INDEX = CELL_INDEXES[KASSEL_CELL_ID]
 
@@ -55,6 +56,22 @@ def test_grid_lists_cells_without_data_as_null(client):
     cells = client.get("/grid").json()["cells"]
 
     assert [cell["gts"] for cell in cells] == [None] * 5298
+
+
+def test_grid_matches_its_schema(client, session, clock):
+    publish_uniform_weather(session, clock.now)
+
+    body = client.get("/grid").json()
+
+    assert Grid.model_validate(body).model_dump(mode="json", by_alias=True) == body
+
+
+def test_past_grid_follows_a_corrected_observation(client, session, clock):
+    publish_daily_means(session, clock.now, date(2025, 1, 1), [4, 4])
+
+    publish_daily_means(session, clock.now, date(2025, 1, 2), [8])
+
+    assert get_kassel_cell(client, "2025-01-02")["gts"] == 6
 
 
 def test_grid_shows_a_missing_day_as_null(client, session, clock):

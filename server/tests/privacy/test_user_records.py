@@ -17,6 +17,7 @@ TABLES_WITHOUT_USER_RECORDS = {
     "cell_normals",
     "cell_seasons",
     "country_seasons",
+    "day_maps",
     "feed_updates",
     "global_question_counters",
     "imported_archives",

@@ -11,6 +11,9 @@ from trachtblick.grid.models import CountrySeason, Publication, WeatherSource
 
 # Local time from which yesterday's observations are due.
 OBSERVATION_DEADLINE = time(7)
+OBSERVED_THROUGH_STATEMENT = select(
+    CountrySeason.country, func.max(CountrySeason.observed_through)
+).group_by(CountrySeason.country)
 
 
 @dataclass(frozen=True)
@@ -36,10 +39,7 @@ def is_stale(observed_through: date | None, now: datetime) -> bool:
 
 
 def load_observed_through(session: Session) -> dict[Country, date | None]:
-    statement = select(CountrySeason.country, func.max(CountrySeason.observed_through)).group_by(
-        CountrySeason.country
-    )
-    dates = dict(session.exec(statement).all())
+    dates = dict(session.exec(OBSERVED_THROUGH_STATEMENT).all())
     return {country: dates.get(country) for country in Country}
 
 

@@ -1,7 +1,7 @@
 """Tables of the published grid.
 
-A `bytes` column is an array with one element per day, of the type in `storage.ARRAY_DTYPES`.
-A cell without any value has no row.
+A `bytes` column is an array of the type in `storage.ARRAY_DTYPES`. In the tables with a
+`cell_id` it has one element per day, and a cell without any value has no row.
 """
 
 from datetime import date, datetime
@@ -35,6 +35,16 @@ class CellSeason(SQLModel, table=True):
     gts: bytes
     sea_level_means: bytes
     is_gap: bytes
+
+
+class DayMap(SQLModel, table=True):
+    """The observed GTS of one day, so that a past day's map is one row instead of one per cell."""
+
+    __tablename__ = "day_maps"
+
+    day: date = Field(primary_key=True)
+    # One element per cell, in the order of `CELL_IDS`. A day without any value has no row.
+    gts: bytes
 
 
 class CellForecast(SQLModel, table=True):

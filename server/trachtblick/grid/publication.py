@@ -10,6 +10,7 @@ from trachtblick.core.clock import LOCAL_TIME_ZONE
 from trachtblick.core.events import publish_event
 from trachtblick.grid.cells import CELL_IDS
 from trachtblick.grid.forecast_grid import compute_forecast_grid, get_forecast_period
+from trachtblick.grid.history import store_day_maps
 from trachtblick.grid.models import (
     CellForecast,
     CellNormal,
@@ -42,6 +43,7 @@ def publish_season(session: Session, season: int, now: datetime) -> None:
         "is_gap": grid.is_gap,
     }
     copy_cell_rows(session, CellSeason, {"season": season}, columns)
+    store_day_maps(session, grid)
 
     session.exec(delete(CountrySeason).where(col(CountrySeason.season) == season))
     for country, day in grid.observed_through.items():

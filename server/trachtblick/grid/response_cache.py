@@ -8,18 +8,21 @@ from collections.abc import Callable, Hashable
 from typing import NamedTuple
 
 from fastapi import Request, Response
+from pydantic_core import to_json
 from sqlmodel import Session
 
-from trachtblick.core.clock import get_today
+from trachtblick.core.clock import LOCAL_TIME_ZONE
 from trachtblick.core.context import AppContext, get_app_context
 from trachtblick.core.schemas import ApiModel
-from trachtblick.grid.freshness import get_due_date
+from trachtblick.grid.freshness import OBSERVATION_DEADLINE
 from trachtblick.grid.publication import PUBLICATION_TOPIC
 
 MAX_ENTRY_COUNT = 256
-GZIP_LEVEL = 6
+# Larger bodies use gzip level 5, which takes half the time of 6 and adds 1 to 6%.
+MAX_LEVEL_6_BYTES = 256_000
 
-BodyBuilder = Callable[[Session], ApiModel]
+# Returns a model or its JSON.
+BodyBuilder = Callable[[Session], ApiModel | bytes]
 
 
 class CompressedBody(NamedTuple):
@@ -27,11 +30,12 @@ class CompressedBody(NamedTuple):
     etag: str
 
 
-def compress_body(body: ApiModel) -> CompressedBody:
-    content = body.model_dump_json(by_alias=True).encode()
+def compress_body(body: ApiModel | bytes) -> CompressedBody:
+    content = body if isinstance(body, bytes) else to_json(body, by_alias=True)
     # Weak, because it stands for the compressed and the uncompressed representation.
     etag = f'W/"{hashlib.sha256(content).hexdigest()[:32]}"'
-    return CompressedBody(gzip.compress(content, GZIP_LEVEL), etag)
+    gzip_level = 6 if len(content) <= MAX_LEVEL_6_BYTES else 5
+    return CompressedBody(gzip.compress(content, gzip_level), etag)
 
 
 class ResponseCache:
@@ -67,7 +71,8 @@ class ResponseCache:
 async def get_cached_response(request: Request, key: Hashable, build_body: BodyBuilder) -> Response:
     """Respond with the body cached for `key`, today's date and the current staleness deadline."""
     context = get_app_context(request)
-    dated_key = (key, get_today(context.clock), get_due_date(context.clock.get_now()))
+    now = context.clock.get_now().astimezone(LOCAL_TIME_ZONE)
+    dated_key = (key, now.date(), now.time() >= OBSERVATION_DEADLINE)
     body = await context.get_singleton(ResponseCache).get_body(dated_key, build_body)
 
     headers = {"ETag": body.etag, "Cache-Control": "private, no-cache", "Vary": "Accept-Encoding"}

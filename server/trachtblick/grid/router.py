@@ -68,7 +68,7 @@ async def get_grid(request: Request) -> Response:
     day = parse_date_parameter(request, default=today)
     check_range("date", day, FIRST_DATE, today + timedelta(days=FORECAST_DAY_COUNT))
     return await get_cached_response(
-        request, ("grid", day), lambda session: service.build_grid(session, day, today)
+        request, ("grid", day), lambda session: service.build_grid_json(session, day, today)
     )
 
 

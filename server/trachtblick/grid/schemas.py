@@ -1,8 +1,8 @@
 """Response bodies of the grid. A list with one value per cell has the order of `CELL_IDS`."""
 
 import datetime as dt
-import math
 from enum import StrEnum
+from typing import TypeVar
 
 import numpy as np
 from pydantic import Field
@@ -10,6 +10,8 @@ from pydantic import Field
 from trachtblick.core.schemas import ApiModel
 from trachtblick.grid.arrays import FloatArray
 from trachtblick.grid.models import WeatherSource
+
+T = TypeVar("T")
 
 
 class GtsKind(StrEnum):
@@ -67,11 +69,16 @@ class NormalBand(ApiModel):
 
 def to_optional_floats(values: FloatArray) -> list[float | None]:
     """Round to one decimal; NaN becomes None."""
-    rounded = values.astype(np.float64).round(1).tolist()
-    return [None if math.isnan(value) else value for value in rounded]
+    return _replace_missing_values(values.astype(np.float64).round(1).tolist(), values)
 
 
 def to_optional_ints(values: FloatArray) -> list[int | None]:
     """Round as a client rounds the result of `to_optional_floats`; NaN becomes None."""
-    rounded = np.floor(values.astype(np.float64).round(1) + 0.5).tolist()
-    return [None if math.isnan(value) else int(value) for value in rounded]
+    rounded = np.floor(np.where(np.isnan(values), 0, values).astype(np.float64).round(1) + 0.5)
+    return _replace_missing_values(rounded.astype(int).tolist(), values)
+
+
+def _replace_missing_values(items: list[T | None], values: FloatArray) -> list[T | None]:
+    for index in np.flatnonzero(np.isnan(values)).tolist():
+        items[index] = None
+    return items

@@ -6,13 +6,12 @@ from datetime import date, datetime, timedelta
 import numpy as np
 from sqlmodel import Session
 
-from trachtblick.grid.cells import CELL_IDS, CELLS
+from trachtblick.grid.cells import CELL_IDS
 from trachtblick.grid.freshness import load_freshness, load_observed_through
-from trachtblick.grid.history import load_observed_days
+from trachtblick.grid.grid_json import encode_grid
+from trachtblick.grid.history import load_day_maps
 from trachtblick.grid.normals import compute_normal_gts, load_previous_gts
 from trachtblick.grid.schemas import (
-    Grid,
-    GridCellValue,
     GridDay,
     GridHistory,
     GridOutlook,
@@ -24,30 +23,14 @@ from trachtblick.grid.schemas import (
 )
 from trachtblick.grid.series import load_cell_series
 
-# Within 700 m of the cell's centre. Each further decimal adds 8 kB to the compressed grid.
-CENTRE_DECIMALS = 2
 
-
-def build_grid(session: Session, day: date, today: date) -> Grid:
+def build_grid_json(session: Session, day: date, today: date) -> bytes:
     if day < today:
-        gts = load_observed_days(session, [day])[:, 0]
+        gts = load_day_maps(session, [day])[0]
     else:
         gts = load_cell_series(session, CELL_IDS, today, today).outlook_gts[:, (day - today).days]
-    kind = _get_kind(day, today)
-    return Grid(
-        date=day,
-        observed_through=ObservedThrough.model_validate(load_observed_through(session)),
-        cells=[
-            GridCellValue(
-                cell_id=cell.id,
-                lat=round(cell.lat, CENTRE_DECIMALS),
-                lon=round(cell.lon, CENTRE_DECIMALS),
-                gts=value,
-                kind=kind,
-            )
-            for cell, value in zip(CELLS, to_optional_floats(gts), strict=True)
-        ],
-    )
+    observed_through = ObservedThrough.model_validate(load_observed_through(session))
+    return encode_grid(day, observed_through, gts, _get_kind(day, today))
 
 
 def build_grid_outlook(session: Session, today: date, now: datetime) -> GridOutlook:
@@ -70,7 +53,7 @@ def build_grid_history(session: Session, days: Sequence[date]) -> GridHistory:
     return GridHistory(
         days=[
             GridDay(date=day, kind=GtsKind.OBSERVED, gts=to_optional_ints(gts))
-            for day, gts in zip(days, load_observed_days(session, days).T, strict=True)
+            for day, gts in zip(days, load_day_maps(session, days), strict=True)
         ]
     )
 

@@ -1,4 +1,4 @@
-"""Transfer of [cell, day] arrays to and from the tables with one row per cell."""
+"""Transfer of NumPy arrays to and from the grid's tables."""
 
 from collections.abc import Iterable, Sequence
 from typing import Any, cast
@@ -31,8 +31,13 @@ def copy_cell_rows(
     values: dict[str, Sequence[object]] = {
         "cell_id": [CELL_IDS[index] for index in cell_indexes],
         **{name: [value] * len(cell_indexes) for name, value in constants.items()},
-        **{name: _encode_column(name, array[cell_indexes]) for name, array in columns.items()},
+        **{name: encode_column(name, array[cell_indexes]) for name, array in columns.items()},
     }
+    copy_rows(session, model, values)
+
+
+def copy_rows(session: Session, model: type[SQLModel], values: dict[str, Sequence[object]]) -> None:
+    """Insert the rows whose columns are `values`."""
     statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
         sql.Identifier(str(model.__tablename__)), sql.SQL(", ").join(map(sql.Identifier, values))
     )
@@ -53,15 +58,15 @@ def fetch_binary_rows(session: Session, statement: str, **parameters: object) ->
         raise OperationalError(statement, None, error) from error
 
 
-def decode_arrays(name: str, encoded_arrays: Iterable[bytes | None], day_count: int) -> FloatArray:
-    """Return [row, day] for the values of the array column `name`; None gives a row of NaN."""
-    missing = np.full(day_count, np.nan, dtype=ARRAY_DTYPES[name]).tobytes()
+def decode_arrays(name: str, encoded_arrays: Iterable[bytes | None], length: int) -> FloatArray:
+    """Return [row, element] for the values of the array column `name`; None gives a row of NaN."""
+    missing = np.full(length, np.nan, dtype=ARRAY_DTYPES[name]).tobytes()
     rows = [encoded or missing for encoded in encoded_arrays]
     values = np.frombuffer(b"".join(rows), dtype=ARRAY_DTYPES[name])
-    return values.reshape(len(rows), day_count).astype(np.float32)
+    return values.reshape(len(rows), length).astype(np.float32)
 
 
-def _encode_column(name: str, array: NDArray[Any]) -> Sequence[object]:
+def encode_column(name: str, array: NDArray[Any]) -> Sequence[object]:
     if name in ARRAY_DTYPES:
         return [row.tobytes() for row in array.astype(ARRAY_DTYPES[name])]
     return list(array.tolist())
