@@ -79,6 +79,17 @@ test('denied push is blocked and points to the other channels', async ({ page, s
   await expect(page.getByText('Wähl E-Mail oder App').first()).toBeVisible();
 });
 
+test("an apiary's detail leads to its own rules", async ({ page, stack }) => {
+  await openApp(page, stack, await createAccount(stack, { apiaryCount: 3 }));
+  await page.getByRole('tab', { name: 'Stände' }).click();
+  await page.getByRole('button', { name: 'Kaiserstuhl' }).click();
+
+  await page.getByRole('button', { name: 'Meldungen für diesen Stand' }).click();
+
+  await expect(page.getByRole('button', { name: '6 von 14' })).toHaveText([/Kaiserstuhl/]);
+  await expect(page.getByRole('switch')).toHaveCount(14);
+});
+
 test('the demo cannot change a rule', async ({ page, stack }) => {
   await openAlerts(page, stack, await getDemoAccount(stack));
 
@@ -175,6 +186,16 @@ test.describe('at an apiary with GTS 128', () => {
 
     await expect(page.getByRole('heading', { name: 'Kassel' })).toBeVisible();
     await expect(page.getByRole('tab', { name: 'Meldungen', exact: true })).toBeVisible();
+  });
+
+  test('marking all as read clears the tab badge', async ({ page, stack }) => {
+    await stack.advanceDays({ meanTemperaturesC: [10] });
+    await page.getByRole('button', { name: 'Posteingang' }).click();
+
+    await page.getByRole('button', { name: 'Alle als gelesen markieren' }).click();
+
+    await expect(page.getByRole('tab', { name: 'Meldungen', exact: true })).toBeVisible();
+    await expect.poll(async () => (await account.api.get('/inbox')).data.unreadCount).toBe(0);
   });
 
   test('an alert on the e-mail channel arrives by SMTP', async ({ page, stack }) => {

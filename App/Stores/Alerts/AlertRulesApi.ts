@@ -5,8 +5,7 @@ export const alertRulesApi = api.injectEndpoints({
   endpoints: build => ({
     getAlertRules: build.query<AlertRuleResponse[], void>({
       query: () => ({ url: '/alerts' }),
-      // Creating or deleting an apiary also creates or deletes its rules.
-      providesTags: ['AlertRules', 'Apiaries'],
+      providesTags: ['AlertRules'],
     }),
     updateAlertRules: build.mutation<AlertRuleResponse[], AlertRuleUpdate[]>({
       query: updates => ({ url: '/alerts', method: 'PUT', data: updates }),

@@ -13,8 +13,7 @@ export const inboxApi = api.injectEndpoints({
         url: '/inbox',
         params: { locale, cursor },
       }),
-      // The texts contain apiary names, and deleting an apiary deletes its items.
-      providesTags: ['Inbox', 'Apiaries'],
+      providesTags: ['Inbox'],
     }),
     /** Marks the item `itemId` as read, or all items if it is omitted. */
     markRead: build.mutation<void, { itemId?: string }>({
