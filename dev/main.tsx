@@ -5,6 +5,7 @@ import { App } from '../App/App';
 import { refreshInBackground } from '../App/BackgroundRefresh';
 import { createRuntime, type Runtime } from '../App/Runtime';
 import { createFakeDevice, createFakeServices, type FakeDevice } from './fakes/createFakeServices';
+import { BlankMap } from './map/BlankMap';
 import { PreviewMap } from './map/PreviewMap';
 import { WidgetPreview } from './WidgetPreview';
 
@@ -12,6 +13,8 @@ declare global {
   interface Window {
     /** A test can set initial values before the page loads. */
     fakeDevice: FakeDevice;
+    /** A test can set it before the page loads. */
+    isMapBlank?: boolean;
     runtime: Runtime;
   }
 }
@@ -20,7 +23,7 @@ window.fakeDevice = { ...createFakeDevice(), ...window.fakeDevice };
 
 window.runtime = createRuntime({
   ...createFakeServices(window.fakeDevice),
-  MapView: PreviewMap,
+  MapView: window.isMapBlank ? BlankMap : PreviewMap,
   secureStorage: {
     read: async name => localStorage.getItem(`keychain:${name}`),
     write: async (name, value) => localStorage.setItem(`keychain:${name}`, value),
