@@ -67,12 +67,15 @@ def create_app(
         generate_unique_id_function=lambda route: route.name,
         docs_url=None,
         redoc_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.state.context = context
     app.state.language_model = language_model
     app.state.push_gateway = push_gateway or QueuePushGateway()
     app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(
+        GZipMiddleware, compresslevel=1, exclude_content_types=("text/event-stream",)
+    )
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -2,8 +2,10 @@
 
 from collections.abc import Sequence
 from datetime import date
+from uuid import UUID
 
 import numpy as np
+import sqlalchemy
 from sqlmodel import Session, col, select, update
 
 from trachtblick.accounts.models import Channel, User
@@ -11,26 +13,48 @@ from trachtblick.alerts.models import AlertKind, AlertRule, Notification
 from trachtblick.alerts.schemas import AlertRuleResponse, AlertRuleUpdate
 from trachtblick.apiaries.estimates import estimate_apiaries
 from trachtblick.apiaries.models import Apiary
-from trachtblick.apiaries.service import get_apiary, load_apiaries
+from trachtblick.apiaries.service import get_apiary
 from trachtblick.core.errors import ApiError
-from trachtblick.phenology.plants import PLANT_INDEXES, PLANTS
+from trachtblick.phenology.plants import PLANT_INDEXES, PLANTS, PlantId
+
+# Selects columns, because 280 ORM objects would cost more than the rest of the request.
+RULES_STATEMENT = (
+    sqlalchemy.select(
+        col(Apiary.id),
+        col(AlertRule.plant_id),
+        col(AlertRule.enabled),
+        col(AlertRule.channels),
+        col(AlertRule.last_fired_season),
+    )
+    .outerjoin_from(Apiary, AlertRule)
+    .where(col(Apiary.user_id) == sqlalchemy.bindparam("user_id"))
+    .order_by(col(Apiary.created_at), col(Apiary.id))
+)
 
 
 def list_rules(session: Session, user: User) -> list[AlertRuleResponse]:
     """Return one rule per apiary and plant, in the order of the apiaries and of PLANTS."""
-    apiaries = load_apiaries(session, user.id)
-    rules = {(rule.apiary_id, rule.plant_id): rule for rule in _load_rules(session, apiaries)}
+    rows = session.connection().execute(RULES_STATEMENT, {"user_id": user.id}).all()
+    rules: dict[tuple[UUID, PlantId], AlertRuleResponse] = {
+        (apiary_id, plant_id): {
+            "apiary_id": apiary_id,
+            "plant_id": plant_id,
+            "enabled": enabled,
+            "channels": channels,
+            "last_fired_season": season,
+        }
+        for apiary_id, plant_id, enabled, channels, season in rows
+    }
     return [
-        AlertRuleResponse.model_validate(rules[apiary.id, plant.id])
-        if (apiary.id, plant.id) in rules
-        else AlertRuleResponse(
-            apiary_id=apiary.id,
+        rules.get((apiary_id, plant.id))
+        or AlertRuleResponse(
+            apiary_id=apiary_id,
             plant_id=plant.id,
             enabled=False,
             channels=[user.default_channel],
             last_fired_season=None,
         )
-        for apiary in apiaries
+        for apiary_id in dict.fromkeys(apiary_id for apiary_id, _ in rules)
         for plant in PLANTS
     ]
 

@@ -8,7 +8,7 @@ from pydantic import Field, model_validator
 
 from trachtblick.accounts.models import Channel
 from trachtblick.alerts.models import AlertKind, DeliveryStatus
-from trachtblick.core.schemas import ApiModel
+from trachtblick.core.schemas import ApiDict, ApiModel
 from trachtblick.phenology.plants import PlantId
 
 
@@ -25,7 +25,7 @@ class AlertRuleUpdate(ApiModel):
         return self
 
 
-class AlertRuleResponse(ApiModel):
+class AlertRuleResponse(ApiDict):
     apiary_id: UUID
     plant_id: PlantId
     enabled: bool
@@ -33,7 +33,7 @@ class AlertRuleResponse(ApiModel):
     last_fired_season: int | None
 
 
-class Delivery(ApiModel):
+class Delivery(ApiDict):
     channel: Channel
     status: DeliveryStatus
 

@@ -43,12 +43,21 @@ class AppContext:
             try:
                 yield session
             finally:
-                await run_in_threadpool(session.close)
+                # Only a rollback blocks.
+                if session.in_transaction():
+                    await run_in_threadpool(session.close)
+                else:
+                    session.close()
 
     async def run_in_session(self, operation: Callable[[Session], T]) -> T:
         """Run `operation` in a thread, with a session that is closed directly afterwards."""
+
+        def run_and_close(session: Session) -> T:
+            with session:
+                return operation(session)
+
         async with self.acquire_session() as session:
-            return await run_in_threadpool(operation, session)
+            return await run_in_threadpool(run_and_close, session)
 
 
 def get_app_context(request: Request) -> AppContext:

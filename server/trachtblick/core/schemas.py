@@ -2,8 +2,9 @@
 
 from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, StringConstraints
+from pydantic import BaseModel, ConfigDict, StringConstraints, with_config
 from pydantic.alias_generators import to_camel
+from typing_extensions import TypedDict
 
 # PostgreSQL cannot store the NUL character in a text column.
 UserText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
@@ -19,6 +20,11 @@ class ApiModel(BaseModel):
         allow_inf_nan=False,
         json_schema_serialization_defaults_required=True,
     )
+
+
+@with_config(ApiModel.model_config)
+class ApiDict(TypedDict):
+    """An `ApiModel` that costs nothing to construct, for bodies with hundreds of objects."""
 
 
 class ErrorResponse(ApiModel):

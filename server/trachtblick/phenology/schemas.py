@@ -3,21 +3,15 @@
 import datetime
 from typing import Annotated, Literal
 
-from pydantic import Field, with_config
-from typing_extensions import TypedDict
+from pydantic import Field
 
-from trachtblick.core.schemas import ApiModel
+from trachtblick.core.schemas import ApiDict, ApiModel
 from trachtblick.phenology.plants import PlantId
 
 # From below the lowest land point of the three countries to above their highest summit.
 ElevationM = Annotated[float, Field(ge=-100, le=4700)]
 ThresholdStatus = Literal["reached", "expected", "later"]
 BloomSource = Literal["estimate", "calibrated", "record"]
-
-
-@with_config(ApiModel.model_config)
-class ApiDict(TypedDict):
-    """An `ApiModel` that costs nothing to construct. 20 outlooks have 700 nested objects."""
 
 
 class BloomWindow(ApiDict):
