@@ -1,15 +1,12 @@
 """A cached database with the sample weather, which end-to-end tests copy."""
 
 import hashlib
-from collections.abc import Iterator
-from contextlib import contextmanager
 from pathlib import Path
 
-from sqlalchemy import delete, make_url
+from sqlalchemy import delete
 
 from dev.databases import (
     create_database,
-    create_temporary_database,
     drop_database,
     get_server_url,
     list_databases,
@@ -42,13 +39,6 @@ def ensure_template() -> str:
             for outdated_name in list_databases(TEMPLATE_PREFIX)[RETAINED_TEMPLATE_COUNT:]:
                 drop_database(outdated_name)
     return name
-
-
-@contextmanager
-def copy_template() -> Iterator[str]:
-    """Provide the name of a copy of the template, and drop the copy afterwards."""
-    with create_temporary_database(ensure_template()) as database_url:
-        yield str(make_url(database_url).database)
 
 
 def _hash_sources() -> str:
