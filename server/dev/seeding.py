@@ -13,7 +13,7 @@ from trachtblick.apiaries.models import Apiary
 from trachtblick.core.clock import LOCAL_TIME_ZONE, get_today
 from trachtblick.core.database import open_session
 from trachtblick.grid.freshness import load_freshness
-from trachtblick.grid.models import CellNormal, CellSeason, CountrySeason
+from trachtblick.grid.models import CellNormal, CellSeason, CountrySeason, DayMap
 from trachtblick.jobs.backfill import run_backfill
 from trachtblick.jobs.daily import run_daily_job
 from trachtblick.jobs.models import FeedUpdate, ImportedArchive
@@ -47,6 +47,7 @@ def _rewind_weather(session: Session, today: date) -> None:
     for model in (StationSeason, CellSeason, CellNormal, CountrySeason):
         session.exec(delete(model).where(col(model.season) >= today.year))
     session.exec(delete(ImportedArchive).where(col(ImportedArchive.archive_id) >= str(today.year)))
+    session.exec(delete(DayMap).where(col(DayMap.day) >= date(today.year, 1, 1)))
     session.exec(delete(StationForecastDay))
     session.exec(delete(FeedUpdate))
     session.commit()
