@@ -9,6 +9,8 @@ interface TestFixtures {
   currentDate: string | undefined;
   /** Set with `test.use` when a test changes what all users share, such as the date. */
   isStackPrivate: boolean;
+  /** Set with `test.use` to skip drawing the map, which is slow without a GPU. */
+  isMapBlank: boolean;
   stack: Stack;
 }
 
@@ -19,6 +21,12 @@ interface WorkerFixtures {
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   currentDate: [undefined, { option: true }],
   isStackPrivate: [false, { option: true }],
+  isMapBlank: [false, { option: true }],
+
+  context: async ({ context, isMapBlank }, provide) => {
+    await context.addInitScript(`window.isMapBlank = ${isMapBlank}`);
+    await provide(context);
+  },
 
   sharedStacks: [
     async ({}, provide) => {
