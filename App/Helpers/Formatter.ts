@@ -47,8 +47,12 @@ function createFormatter(language: Language): Formatter {
 
   const formatDate = (date: IsoDate, style: DateStyle = 'dayMonth'): string =>
     format(parseISO(date), DATE_PATTERNS[style][language], { locale });
+  // Constructing a NumberFormat is a slow native call on Hermes.
+  const numberFormats: Intl.NumberFormat[] = [];
   const formatNumber = (value: number, maximumFractionDigits = 0): string =>
-    value.toLocaleString(language, { maximumFractionDigits });
+    (numberFormats[maximumFractionDigits] ??= new Intl.NumberFormat(language, {
+      maximumFractionDigits,
+    })).format(value);
 
   return {
     language,

@@ -23,10 +23,13 @@ export function useConnectionMonitor(): void {
   const isOffline = useAppSelector(selectIsOffline);
 
   useEffect(() => {
+    const { onFocus, onFocusLost } = api.internalActions;
+    // iOS also mounts the screens when it launches the app for a background fetch.
+    if (AppState.currentState === 'background') {
+      dispatch(onFocusLost());
+    }
     const subscription = AppState.addEventListener('change', status => {
-      dispatch(
-        status === 'active' ? api.internalActions.onFocus() : api.internalActions.onFocusLost(),
-      );
+      dispatch(status === 'active' ? onFocus() : onFocusLost());
     });
     return () => subscription.remove();
   }, [dispatch]);
