@@ -1,7 +1,5 @@
 import {
   BackgroundLayer,
-  Camera,
-  type CameraStop,
   FillLayer,
   Images,
   LineLayer,
@@ -14,29 +12,20 @@ import {
   VectorSource,
 } from '@rnmapbox/maps';
 import type { Feature, Point } from 'geojson';
-import {
-  type ComponentProps,
-  type ElementType,
-  memo,
-  type ReactElement,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
-import { StyleSheet } from 'react-native';
+import { type ElementType, memo, type ReactElement, useEffect, useState } from 'react';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
 import hatchImage from '../../Assets/Map/hatch.png';
 import {
   convertToPosition,
   type Coordinates,
   HATCH_IMAGE_NAME,
-  MAP_EXTENT,
-  type MapCamera,
   type MapLayer,
   type MapViewComponent,
   type MapViewProps,
   STREETS_SOURCE_ID,
 } from '../MapService';
+import { MapboxCamera } from './MapboxCamera';
 
 // A local style needs no request, so the heatmap is drawn even when the tiles fail to load.
 const EMPTY_STYLE_JSON = JSON.stringify({
@@ -47,12 +36,7 @@ const EMPTY_STYLE_JSON = JSON.stringify({
 });
 const STREETS_URL = 'mapbox://mapbox.mapbox-streets-v8';
 const IMAGES = { [HATCH_IMAGE_NAME]: hatchImage };
-const MAXIMUM_BOUNDS = {
-  ne: convertToPosition(MAP_EXTENT.northEast),
-  sw: convertToPosition(MAP_EXTENT.southWest),
-};
-const CAMERA_ANIMATION_MS = 400;
-const EDGE_PADDING = 8;
+const LOGO_LEFT = 8;
 const ATTRIBUTION_LEFT = 96;
 
 const LAYER_COMPONENTS: Record<MapLayer['type'], ElementType> = {
@@ -86,47 +70,8 @@ const Layer = memo(({ layer }: { layer: MapLayer }): ReactElement => {
   );
 });
 
-function createCameraStop(camera: MapCamera, { top, bottom }: MapViewProps['padding']): CameraStop {
-  const padding = {
-    paddingTop: top,
-    paddingBottom: bottom,
-    paddingLeft: EDGE_PADDING,
-    paddingRight: EDGE_PADDING,
-  };
-  return 'bounds' in camera
-    ? {
-        padding,
-        bounds: {
-          ne: convertToPosition(camera.bounds.northEast),
-          sw: convertToPosition(camera.bounds.southWest),
-        },
-      }
-    : { padding, centerCoordinate: convertToPosition(camera.center), zoomLevel: camera.zoom };
-}
-
 function getCoordinates({ geometry }: Feature<Point>): Coordinates {
   return { lon: geometry.coordinates[0], lat: geometry.coordinates[1] };
-}
-
-function MapCameraControl({
-  camera,
-  padding,
-}: Pick<MapViewProps, 'camera' | 'padding'>): ReactElement {
-  const cameraRef = useRef<Camera>(null);
-  const appliedCamera = useRef(camera);
-  const [initialStop] = useState<ComponentProps<typeof Camera>['defaultSettings']>(() =>
-    createCameraStop(camera, padding),
-  );
-  useEffect(() => {
-    if (appliedCamera.current !== camera) {
-      appliedCamera.current = camera;
-      cameraRef.current?.setCamera({
-        ...createCameraStop(camera, padding),
-        animationDuration: CAMERA_ANIMATION_MS,
-      });
-    }
-  }, [camera, padding]);
-  return <Camera ref={cameraRef} defaultSettings={initialStop} maxBounds={MAXIMUM_BOUNDS} />;
 }
 
 function MapboxMap({
@@ -137,7 +82,9 @@ function MapboxMap({
   padding,
   onPress,
   onLongPress,
-}: MapViewProps): ReactElement {
+  size,
+}: MapViewProps & { size: LayoutRectangle }): ReactElement {
+  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
   return (
     <MapView
       style={StyleSheet.absoluteFill}
@@ -146,12 +93,13 @@ function MapboxMap({
       pitchEnabled={false}
       rotateEnabled={false}
       scaleBarEnabled={false}
-      logoPosition={{ bottom: padding.bottom, left: EDGE_PADDING }}
+      logoPosition={{ bottom: padding.bottom, left: LOGO_LEFT }}
       attributionPosition={{ bottom: padding.bottom, left: ATTRIBUTION_LEFT }}
+      onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
       onPress={feature => onPress(getCoordinates(feature))}
       onLongPress={feature => onLongPress?.(getCoordinates(feature))}
     >
-      <MapCameraControl camera={camera} padding={padding} />
+      <MapboxCamera camera={camera} padding={padding} size={size} isStyleLoaded={isStyleLoaded} />
       <Images images={IMAGES} />
       <VectorSource id={STREETS_SOURCE_ID} url={STREETS_URL} />
       {/* A ShapeSource serializes its shape on every render, so the layers are not its children. */}
@@ -180,14 +128,20 @@ export function createMapboxMap(accessToken: string | null | undefined): MapView
   if (!accessToken) {
     return null;
   }
+  // Runs once: on Android, every setTelemetryEnabled call creates a map view and never destroys it.
+  let configuration: Promise<void> | undefined;
+
   return function ConfiguredMapboxMap(props) {
     const [isConfigured, setIsConfigured] = useState(false);
+    const [size, setSize] = useState<LayoutRectangle | null>(null);
     useEffect(() => {
-      setAccessToken(accessToken).then(() => {
-        setTelemetryEnabled(false);
-        setIsConfigured(true);
-      });
+      configuration ??= setAccessToken(accessToken).then(() => setTelemetryEnabled(false));
+      configuration.then(() => setIsConfigured(true));
     }, []);
-    return isConfigured ? <MapboxMap {...props} /> : null;
+    return (
+      <View style={StyleSheet.absoluteFill} onLayout={event => setSize(event.nativeEvent.layout)}>
+        {isConfigured && size && <MapboxMap {...props} size={size} />}
+      </View>
+    );
   };
 }

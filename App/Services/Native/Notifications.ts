@@ -1,4 +1,8 @@
-import notifee, { AndroidStyle, AuthorizationStatus } from '@notifee/react-native';
+import notifee, {
+  AndroidImportance,
+  AndroidStyle,
+  AuthorizationStatus,
+} from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { i18n } from '../../Localization';
@@ -38,7 +42,13 @@ async function requestPermission(): Promise<PermissionStatus> {
 
 async function show({ id, title, body, apiaryId }: LocalNotification): Promise<void> {
   // For an existing channel, this only updates the name to the current language.
-  await notifee.createChannel({ id: CHANNEL_ID, name: i18n.t('tabs.alerts'), sound: 'default' });
+  await notifee.createChannel({
+    id: CHANNEL_ID,
+    name: i18n.t('tabs.alerts'),
+    // A lower importance shows no banner, and an app cannot raise it later.
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
   await notifee.displayNotification({
     id,
     title: encodeText(title),

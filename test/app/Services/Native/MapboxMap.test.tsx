@@ -1,7 +1,8 @@
 import '@rnmapbox/maps/setup-jest';
 
-import { FillLayer, MapView, ShapeSource } from '@rnmapbox/maps';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Camera, FillLayer, MapView, ShapeSource } from '@rnmapbox/maps';
+import { act, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import { NativeModules } from 'react-native';
 
 import { createGtsFill, STANDARD_GTS_RANGE } from '../../../../App/Components/Map/ColorScales';
@@ -9,7 +10,7 @@ import { COVERAGE_CAMERA, CoverageMap } from '../../../../App/Components/Map/Cov
 import { i18n } from '../../../../App/Localization';
 import { createMapboxMap } from '../../../../App/Services/Native/MapboxMap';
 import { ServicesContext } from '../../../../App/Services/Services';
-import { I18nextProvider } from 'react-i18next';
+import { emitLayoutEvents } from '../../emitLayoutEvents';
 
 const { setAccessToken, setTelemetryEnabled } = NativeModules.RNMBXModule;
 const frames = [[100], [120]];
@@ -35,14 +36,10 @@ function createMap(services, frameIndex, onPress = () => {}) {
   );
 }
 
-async function renderMap(onPress?) {
-  const services = { MapView: createMapboxMap('pk.test') };
+async function renderMap(onPress?, services = { MapView: createMapboxMap('pk.test') }) {
   render(createMap(services, 0, onPress));
-  const mapView = await waitFor(() => screen.UNSAFE_getByType(MapView));
-  fireEvent(mapView.children[0], 'layout', {
-    nativeEvent: { layout: { width: 390, height: 700 } },
-  });
-  return { services, mapView };
+  await emitLayoutEvents();
+  return { services, mapView: screen.UNSAFE_getByType(MapView) };
 }
 
 beforeEach(() => {
@@ -57,10 +54,11 @@ test('a build without a token explains that and never calls Mapbox', () => {
   expect(setAccessToken).not.toHaveBeenCalled();
 });
 
-test('the map is not mounted before the token is set', () => {
+test('the map is not mounted before the token is set', async () => {
   setAccessToken.mockReturnValue(new Promise(() => {}));
 
   render(createMap({ MapView: createMapboxMap('pk.test') }, 0));
+  await emitLayoutEvents();
 
   expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
 });
@@ -69,6 +67,33 @@ test('telemetry is switched off', async () => {
   await renderMap();
 
   expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
+});
+
+test('a second map does not configure Mapbox again', async () => {
+  const { services } = await renderMap();
+
+  await renderMap(undefined, services);
+
+  expect(setTelemetryEnabled).toHaveBeenCalledTimes(1);
+});
+
+test('the camera starts at the centre and zoom that fit the bounds into the view', async () => {
+  await renderMap();
+
+  expect(screen.UNSAFE_getByType(Camera).props.defaultSettings).toMatchObject({
+    centerCoordinate: [expect.closeTo(11.55), expect.closeTo(50.68)],
+    zoomLevel: expect.closeTo(4.54),
+  });
+});
+
+test('the camera is applied again when the style has loaded', async () => {
+  const { mapView } = await renderMap();
+
+  await act(async () => mapView.props.onDidFinishLoadingStyle());
+
+  expect(NativeModules.RNMBXCameraModule.updateCameraStop.mock.lastCall[1]).toMatchObject({
+    zoom: expect.closeTo(4.54),
+  });
 });
 
 test('a press reports its latitude and longitude', async () => {
