@@ -7,7 +7,11 @@ from pyproj.enums import TransformDirection
 
 from trachtblick.grid.arrays import FloatArray
 
-_TRANSFORMER = Transformer.from_crs("EPSG:4326", "EPSG:3035", always_xy=True)
+# pyproj rebuilds a transformer in each thread, and looking up the EPSG codes would take 75 ms.
+_TRANSFORMER = Transformer.from_pipeline(
+    "+proj=pipeline +step +proj=unitconvert +xy_in=deg +xy_out=rad "
+    "+step +proj=laea +lat_0=52 +lon_0=10 +x_0=4321000 +y_0=3210000 +ellps=GRS80"
+)
 
 
 def project_coordinates(lat: ArrayLike, lon: ArrayLike) -> FloatArray:
