@@ -37,8 +37,6 @@ from trachtblick.migrations import has_pending_migrations, run_migrations
 from trachtblick.weather.providers import FIRST_SEASON, Network
 from trachtblick.weather.station_files import StationFileError
 
-logger = logging.getLogger(__name__)
-
 # The app's event streams never end by themselves.
 SHUTDOWN_TIMEOUT_SECONDS = 10
 # With uvicorn's 5 s, a busy machine kills new processes while they import their modules.
@@ -94,8 +92,6 @@ def serve_api(
 def run_worker() -> None:
     """Run the daily job on schedule, and deliver alerts and mail."""
     settings, mailer = Settings(), SmtpMailer(MailSettings())
-    if "public_base_url" not in settings.model_fields_set:
-        logger.warning("PUBLIC_BASE_URL is not set; links in mail use %s", settings.public_base_url)
     engine = connect_to_migrated_database()
     with open_national_providers() as providers:
         worker = Worker(engine, settings, SystemClock(), providers, mailer, QueuePushGateway())
