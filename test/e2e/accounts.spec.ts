@@ -34,6 +34,8 @@ async function waitForCode(stack: Stack, email: string, mailIndex: number) {
   return String(mail.text.match(/\d{8}/));
 }
 
+test.use({ isMapBlank: true });
+
 test('registers, verifies the address and resets the password by mail', async ({ page, stack }) => {
   const email = createEmailAddress();
   await openApp(page, stack);

@@ -36,7 +36,12 @@ async function acceptNotice(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Zustimmen und senden' }).click();
 }
 
-test('check 12: the 31st question of a day gets the limit message', async ({ page, stack }) => {
+test.use({ isMapBlank: true });
+
+test('acceptance check 12: the 31st question of a day gets the limit message', async ({
+  page,
+  stack,
+}) => {
   await openAssistant(page, stack, await createAccountWithHistory(stack, 29));
   await sendQuestion(page);
   await acceptNotice(page);

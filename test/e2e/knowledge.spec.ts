@@ -1,11 +1,13 @@
 import { createAccount, expect, goOffline, openApp, test } from './support';
 
+test.use({ isMapBlank: true });
+
 test.beforeEach(async ({ page, stack }) => {
   await openApp(page, stack, await createAccount(stack));
   await expect(page.getByRole('tab', { name: 'Wissen' })).toBeVisible();
 });
 
-test('check 10: the knowledge section opens in airplane mode', async ({ page }) => {
+test('acceptance check 10: the knowledge section opens in airplane mode', async ({ page }) => {
   await goOffline(page);
   await page.reload();
 

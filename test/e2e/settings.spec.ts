@@ -35,6 +35,8 @@ function readStorage(page: Page) {
   return page.evaluate<string>('JSON.stringify(localStorage)');
 }
 
+test.use({ isMapBlank: true });
+
 test('signing out removes the token and the cached data', async ({ page, stack }) => {
   const account = await createAccount(stack);
   await createApiary(account, { ...KASSEL, name: 'Streuobstwiese' });
