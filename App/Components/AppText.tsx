@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { type ColorName, textStyles, type TextVariant, useColors } from '../Theme';
+import { FontScaleLimitContext } from './FontScaleLimit';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -13,7 +14,7 @@ interface AppTextProps extends TextProps {
 const MAXIMUM_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   headline: 1.3,
-  title: 1.5,
+  title: 1.7,
 };
 
 export function AppText({
@@ -24,9 +25,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
+  const fontScaleLimit = useContext(FontScaleLimitContext);
   return (
     <Text
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={Math.min(fontScaleLimit, MAXIMUM_FONT_SCALES[variant] ?? Infinity)}
       style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, metrics, spacing } from '../Theme';
 import { AppText } from './AppText';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 
 interface BottomSheetProps {
@@ -30,9 +31,11 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   return (
     <Modal
       isVisible={isVisible}
+      onModalWillShow={Keyboard.dismiss}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       backdropOpacity={backdropOpacity}
@@ -40,33 +43,37 @@ export function BottomSheet({
       animationOutTiming={160}
       // A timing of 0 selects the default, which flickers while the modal closes.
       backdropTransitionOutTiming={1}
+      deviceWidth={width}
+      deviceHeight={height}
       statusBarTranslucent
       style={styles.modal}
     >
-      <View style={[styles.sheet, { paddingBottom: bottom + spacing.double }]}>
-        <View style={styles.header}>
-          <View style={styles.headerContent}>
-            {typeof header === 'string' ? (
-              <AppText role="heading" variant="title">
-                {header}
-              </AppText>
-            ) : (
-              header
-            )}
+      <FontScaleLimit>
+        <View style={[styles.sheet, { paddingBottom: bottom + spacing.double }]}>
+          <View style={styles.header}>
+            <View style={styles.headerContent}>
+              {typeof header === 'string' ? (
+                <AppText role="heading" variant="title">
+                  {header}
+                </AppText>
+              ) : (
+                header
+              )}
+            </View>
+            <IconButton
+              icon="close"
+              size={24}
+              color="textSecondary"
+              label={t('actions.close')}
+              onPress={onClose}
+            />
           </View>
-          <IconButton
-            icon="close"
-            size={24}
-            color="textSecondary"
-            label={t('actions.close')}
-            onPress={onClose}
-          />
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
+      </FontScaleLimit>
     </Modal>
   );
 }

@@ -68,6 +68,7 @@ export function Button({
 const useStyles = createStyles(colors => ({
   button: {
     minHeight: metrics.controlHeight,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

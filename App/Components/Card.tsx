@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { createStyles, metrics, spacing } from '../Theme';
+import { FontScaleLimit } from './FontScaleLimit';
 
 interface CardProps extends ViewProps {
   /** For a list of rows, which bring their own vertical padding. */
@@ -10,7 +11,11 @@ interface CardProps extends ViewProps {
 
 export function Card({ isList, style, ...viewProps }: CardProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.card, !isList && styles.content, style]} {...viewProps} />;
+  return (
+    <FontScaleLimit>
+      <View style={[styles.card, !isList && styles.content, style]} {...viewProps} />
+    </FontScaleLimit>
+  );
 }
 
 const useStyles = createStyles(colors => ({

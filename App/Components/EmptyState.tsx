@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   leftCell: { width: 56, marginTop: 56 },
   rightCell: { width: 56, marginTop: spacing.half },
   message: { maxWidth: 320 },
-  action: { marginTop: spacing.double, paddingHorizontal: spacing.triple },
+  action: { minWidth: 160, marginTop: spacing.double, paddingHorizontal: spacing.triple },
 });

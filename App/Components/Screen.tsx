@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '../Theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 // Keeps a focused field's error message and the button below it above the keyboard.
@@ -48,7 +49,11 @@ export function Screen({
       ) : (
         <View style={styles.body}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={styles.footer}>
+          <FontScaleLimit>{footer}</FontScaleLimit>
+        </View>
+      )}
     </View>
   );
 }
@@ -60,5 +65,7 @@ const useStyles = createStyles(colors => ({
     gap: spacing.single,
     paddingHorizontal: spacing.double,
     paddingVertical: spacing.compact,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
   },
 }));

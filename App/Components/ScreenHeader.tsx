@@ -8,6 +8,9 @@ import { createStyles, metrics, spacing } from '../Theme';
 import { AppText } from './AppText';
 import { IconButton, type IconButtonProps } from './IconButton';
 
+// A longer title needs two lines on a small phone, and gets a smaller font.
+const MAXIMUM_LARGE_TITLE_LENGTH = 24;
+
 export interface ScreenHeaderProps {
   title: string;
   /** The first screen of a tab has the settings gear and no back button. */
@@ -35,10 +38,10 @@ export function ScreenHeader({ title, isTabRoot, action }: ScreenHeaderProps): R
       </View>
       <AppText
         role="heading"
-        variant="title"
+        variant={title.length > MAXIMUM_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
         color="onHeader"
         align="center"
-        numberOfLines={2}
+
         maxFontSizeMultiplier={1.2}
         style={styles.title}
       >

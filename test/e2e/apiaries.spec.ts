@@ -19,7 +19,12 @@ async function listApiaries(account) {
   return (await account.api.get('/apiaries')).data;
 }
 
-test('acceptance 1: the first apiary becomes home and shows its GTS', async ({ page, stack }) => {
+test.use({ isMapBlank: true });
+
+test('acceptance check 1: the first apiary becomes home and shows its GTS', async ({
+  page,
+  stack,
+}) => {
   await openNewApiary(page, stack);
   await enterCoordinates(page, '51,31', '9,49');
 
@@ -29,7 +34,10 @@ test('acceptance 1: the first apiary becomes home and shows its GTS', async ({ p
   await expect(getButton(page, /^Obstwiese, Heimatstand, GTS \d{3}, .+ ab etwa/)).toBeVisible();
 });
 
-test('acceptance 2: the 21st apiary is refused by the app and the API', async ({ page, stack }) => {
+test('acceptance check 2: the 21st apiary is refused by the app and the API', async ({
+  page,
+  stack,
+}) => {
   const account = await createAccount(stack, { apiaryCount: 20 });
   await openApiaries(page, stack, account);
 
@@ -40,7 +48,10 @@ test('acceptance 2: the 21st apiary is refused by the app and the API', async ({
   expect([response.status, response.data.code]).toEqual([409, 'apiary_limit_reached']);
 });
 
-test('acceptance 3: coordinates outside the coverage are rejected', async ({ page, stack }) => {
+test('acceptance check 3: coordinates outside the coverage are rejected', async ({
+  page,
+  stack,
+}) => {
   const account = await openNewApiary(page, stack);
   await enterCoordinates(page, '48.85', '2.35');
 
@@ -50,7 +61,7 @@ test('acceptance 3: coordinates outside the coverage are rejected', async ({ pag
   expect(await listApiaries(account)).toEqual([]);
 });
 
-test('acceptance 9: the demo cannot delete an apiary', async ({ page, stack }) => {
+test('acceptance check 9: the demo cannot delete an apiary', async ({ page, stack }) => {
   const account = await getDemoAccount(stack);
   await openHomeApiary(page, stack, account);
   await getButton(page, 'Stand bearbeiten').click();
@@ -71,7 +82,7 @@ test('the demo toast leads to the registration', async ({ page, stack }) => {
   await expect(page.getByLabel('E-Mail')).toBeVisible();
 });
 
-test('acceptance 10: cached apiaries are shown offline and edits are blocked', async ({
+test('acceptance check 10: cached apiaries are shown offline and edits are blocked', async ({
   page,
   stack,
 }) => {
@@ -109,7 +120,7 @@ test('swapped coordinates get an offer to swap', async ({ page, stack }) => {
 test('"use my location" fills the coordinates and the elevation', async ({ page, stack }) => {
   await openNewApiary(page, stack);
 
-  await getButton(page, 'Meinen Standort verwenden').click();
+  await getButton(page, 'Standort verwenden').click();
 
   await expect(page.getByLabel('Breitengrad')).toHaveValue('51,3127');
   await expect(page.getByLabel(/Höhe/)).toHaveValue('167');
@@ -121,18 +132,22 @@ test('"use my location" is hidden when access is denied', async ({ page, stack }
   await openNewApiary(page, stack);
 
   await expect(getButton(page, 'Auf der Karte wählen')).toBeVisible();
-  await expect(getButton(page, 'Meinen Standort verwenden')).toBeHidden();
+  await expect(getButton(page, 'Standort verwenden')).toBeHidden();
 });
 
-test('a position picked on the map returns to the filled form', async ({ page, stack }) => {
-  await openNewApiary(page, stack);
-  await getButton(page, 'Auf der Karte wählen').click();
+test.describe('with the map', () => {
+  test.use({ isMapBlank: false });
 
-  await tapMap(page, { lat: 50.55, lon: 9.65 });
-  await getButton(page, 'Lage übernehmen').click();
+  test('a position picked on the map returns to the filled form', async ({ page, stack }) => {
+    await openNewApiary(page, stack);
+    await getButton(page, 'Auf der Karte wählen').click();
 
-  await expect(page.getByLabel('Breitengrad')).toHaveValue(/^50,5/);
-  await expect(page.getByLabel('Name')).toHaveValue('Obstwiese');
+    await tapMap(page, { lat: 50.55, lon: 9.65 });
+    await getButton(page, 'Lage übernehmen').click();
+
+    await expect(page.getByLabel('Breitengrad')).toHaveValue(/^50,5/);
+    await expect(page.getByLabel('Name')).toHaveValue('Obstwiese');
+  });
 });
 
 test('a move clears the elevation of the previous position', async ({ page, stack }) => {
@@ -184,6 +199,22 @@ test('deleting the home promotes the remaining apiary', async ({ page, stack }) 
 
   await expect(page.getByText('1/20')).toBeVisible();
   await expect(getButton(page, /^Streuobstwiese Witzenhausen, Heimatstand, GTS/)).toBeVisible();
+});
+
+test('the list starts with the home apiary and continues by name', async ({ page, stack }) => {
+  const account = await createAccount(stack);
+  for (const name of ['Waldrand', 'Obstwiese', 'Öschberg', 'Aue']) {
+    await account.api.post('/apiaries', { ...KASSEL, name, isHome: name === 'Obstwiese' });
+  }
+
+  await openApiaries(page, stack, account);
+
+  await expect(getButton(page, /, GTS \d+/)).toContainText([
+    'Obstwiese',
+    'Aue',
+    'Öschberg',
+    'Waldrand',
+  ]);
 });
 
 test('a deep link opens the apiary', async ({ page, stack }) => {

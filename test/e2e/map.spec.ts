@@ -37,7 +37,7 @@ async function waitUntilGridIsCached(page) {
   await page.waitForFunction(() => localStorage.getItem('persist:grid')?.includes('days'));
 }
 
-test('acceptance 4: day 5 recolours the cells and is labelled as a forecast', async ({
+test('acceptance check 4: day 5 recolours the cells and is labelled as a forecast', async ({
   page,
   stack,
 }) => {
@@ -54,7 +54,7 @@ test('acceptance 4: day 5 recolours the cells and is labelled as a forecast', as
   expect(await readCellGts(page, LEIPZIG)).toBeGreaterThan(todayGts);
 });
 
-test('acceptance 4: no cell is lower on day 5 than today', async ({ stack }) => {
+test('acceptance check 4: no cell is lower on day 5 than today', async ({ stack }) => {
   const { api } = await getDemoAccount(stack);
 
   const { days } = (await api.get('/grid/outlook')).data;
@@ -88,7 +88,10 @@ test('the cell sheet names the next threshold and the next bloom', async ({ page
   await expect(sheet).toContainText(/Nächste Blüte.+Apr/);
 });
 
-test('acceptance 10: the cached map is drawn offline with its stamp', async ({ page, stack }) => {
+test('acceptance check 10: the cached map is drawn offline with its stamp', async ({
+  page,
+  stack,
+}) => {
   await openMap(page, stack);
   const onlineColor = await getCellColor(page, LEIPZIG);
   await waitUntilGridIsCached(page);
@@ -157,6 +160,14 @@ test('a pin opens its apiary', async ({ page, stack }) => {
   await page.getByRole('button', { name: 'Hausgarten Kassel, Heimatstand' }).click();
 
   await expect(page.getByRole('heading', { name: 'Hausgarten Kassel' })).toBeVisible();
+});
+
+test('a new user starts the first apiary from the map', async ({ page, stack }) => {
+  await openApp(page, stack, await createAccount(stack));
+
+  await page.getByRole('button', { name: 'Ersten Stand anlegen' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Neuer Stand' })).toBeVisible();
 });
 
 test('a long press starts a new apiary at that point', async ({ page, stack }) => {
@@ -228,6 +239,14 @@ test('a past day shows the stored value of that day', async ({ page, stack }) =>
 
 test.describe('in July', () => {
   test.use({ currentDate: '2026-07-15' });
+
+  test('the bloom layer starts with the plant of the season', async ({ page, stack }) => {
+    await openApp(page, stack, await getDemoAccount(stack));
+
+    await page.getByRole('tab', { name: 'Blüte' }).click();
+
+    await expect(page.getByRole('button', { name: 'Pflanze wählen: Sonnenblume' })).toBeVisible();
+  });
 
   test('tapping the legend fits the scale to the day', async ({ page, stack }) => {
     await openMap(page, stack);

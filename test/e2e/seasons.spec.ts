@@ -12,7 +12,9 @@ async function openDandelionRecord(page) {
   await getButton(page, /Es blüht hier/).click();
 }
 
-test('acceptance 8: 2000 and last year give three curves, and 1999 is not offered', async ({
+test.use({ isMapBlank: true });
+
+test('acceptance check 8: 2000 and last year give three curves, and 1999 is not offered', async ({
   page,
   stack,
 }) => {
@@ -51,7 +53,7 @@ test('the detail lists thresholds as reached or later', async ({ page, stack }) 
 
   await expect(getButton(page, /^Raps.+Richtwert 200 erreicht am \d+\. /)).toBeVisible();
   await expect(
-    getButton(page, /^Linde (Anfang|Mitte|Ende) Juni Richtwert 550 später/),
+    getButton(page, /^Linde (Anfang|Mitte|Ende) Juni Richtwert 550 folgt später/),
   ).toBeVisible();
 });
 

@@ -14,13 +14,7 @@ export function CityLabel({ name }: { name: string }): ReactElement {
   return (
     <View aria-hidden>
       <Svg width={WIDTH} height={HEIGHT}>
-        <Text
-          {...textProps}
-          stroke={colors.labelHalo}
-          strokeWidth={2.5}
-          strokeLinejoin="round"
-          opacity={0.8}
-        >
+        <Text {...textProps} stroke={colors.labelHalo} strokeWidth={3.5} strokeLinejoin="round">
           {name}
         </Text>
         <Text {...textProps} fill={colors.label}>

@@ -1,7 +1,7 @@
 import type { FeatureCollection } from 'geojson';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import geography from '../../Assets/Map/geography.json';
 import { useFormatter } from '../../Helpers/Formatter';
@@ -44,6 +44,7 @@ export function CoverageMap({
   const { t } = useTranslation('map');
   const { language } = useFormatter();
   const { MapView } = useServices();
+  const windowWidth = useWindowDimensions().width;
   const colors = MAP_COLORS[useThemeName()];
   const { frames = NO_FRAMES, fillColor = TRANSPARENT, isHatched = false } = heatmap ?? {};
 
@@ -75,6 +76,8 @@ export function CoverageMap({
     <View style={[StyleSheet.absoluteFill, styles.container, { backgroundColor: colors.land }]}>
       {MapView ? (
         <MapView
+          // A new window width, as on a foldable phone, fits the camera again.
+          key={windowWidth}
           sources={sources}
           layers={layers}
           markers={[...cityMarkers, ...markers]}

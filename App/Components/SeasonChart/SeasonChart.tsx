@@ -73,7 +73,7 @@ export function SeasonChart({ comparison, endIndex, height }: SeasonChartProps):
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('chartLabel', {
         years: [current, ...past].map(series => series.season).join(', '),
       })}

@@ -8,6 +8,7 @@ import { Button } from '../../Components/Button';
 import { Chip } from '../../Components/Chip';
 import { EmptyState } from '../../Components/EmptyState';
 import { ErrorState } from '../../Components/ErrorState';
+import { FontScaleLimit } from '../../Components/FontScaleLimit';
 import { Screen } from '../../Components/Screen';
 import { SkeletonList } from '../../Components/Skeleton';
 import { APIARY_LIMIT } from '../../Models/Apiary';
@@ -15,6 +16,7 @@ import { useGetApiariesQuery } from '../../Stores/Apiaries/ApiariesApi';
 import { selectToday } from '../../Stores/Calendar/CalendarSlice';
 import { useAppSelector } from '../../Stores/Hooks';
 import { DataNotice } from '../Shared/DataNotice';
+import { sortApiaries } from '../Shared/sortApiaries';
 import { YearComparison } from '../Shared/YearComparison';
 import { useStyles } from './ApiariesScreenStyle';
 import { ApiaryRow } from './ApiaryRow';
@@ -70,27 +72,29 @@ export function ApiariesScreen(): ReactElement {
         query={query}
         staleDate={apiaries.find(apiary => apiary.isStale)?.observedThrough}
       />
-      <View style={styles.toolbar}>
-        {homeApiary &&
-          VIEW_NAMES.map(name => (
-            <Chip
-              key={name}
-              role="tab"
-              label={t(`views.${name}`)}
-              isSelected={name === viewName}
-              onPress={() => setViewName(name)}
-            />
-          ))}
-        <AppText
-          variant="secondaryStrong"
-          color="textSecondary"
-          align="right"
-          aria-label={t('counter', { apiaryCount: apiaries.length, limit: APIARY_LIMIT })}
-          style={styles.counter}
-        >
-          {apiaries.length}/{APIARY_LIMIT}
-        </AppText>
-      </View>
+      <FontScaleLimit>
+        <View style={styles.toolbar}>
+          {homeApiary &&
+            VIEW_NAMES.map(name => (
+              <Chip
+                key={name}
+                role="tab"
+                label={t(`views.${name}`)}
+                isSelected={name === viewName}
+                onPress={() => setViewName(name)}
+              />
+            ))}
+          <AppText
+            variant="secondaryStrong"
+            color="textSecondary"
+            align="right"
+            aria-label={t('counter', { apiaryCount: apiaries.length, limit: APIARY_LIMIT })}
+            style={styles.counter}
+          >
+            {apiaries.length}/{APIARY_LIMIT}
+          </AppText>
+        </View>
+      </FontScaleLimit>
       {!homeApiary && (
         <EmptyState
           icon="beehive-outline"
@@ -100,7 +104,7 @@ export function ApiariesScreen(): ReactElement {
         />
       )}
       {viewName === 'list' &&
-        apiaries.map(apiary => (
+        sortApiaries(apiaries).map(apiary => (
           <ApiaryRow
             key={apiary.id}
             apiary={apiary}

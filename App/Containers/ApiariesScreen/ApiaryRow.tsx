@@ -6,10 +6,16 @@ import { AppText } from '../../Components/AppText';
 import { Card } from '../../Components/Card';
 import { Icon } from '../../Components/Icon';
 import { Touchable } from '../../Components/Touchable';
-import { describeUpcomingBloom, findNextBloom } from '../../Helpers/BloomTexts';
+import {
+  describeBloomWindow,
+  describeUpcomingBloom,
+  findNextBloom,
+  getBloomStage,
+} from '../../Helpers/BloomTexts';
 import { countDaysBetween, getSeason, type IsoDate } from '../../Helpers/Dates';
-import { useFormatter } from '../../Helpers/Formatter';
+import { type Formatter, useFormatter } from '../../Helpers/Formatter';
 import type { ApiaryResponse } from '../../Models/Generated/api';
+import { getPlantName } from '../../Models/Plants';
 import { getContrastingTextColor, getGtsColor } from '../../Theme';
 import { useStyles } from './ApiariesScreenStyle';
 
@@ -27,6 +33,20 @@ function getMissingBloomKey({
     return 'noData';
   }
   return plants.some(plant => plant.bloomWindow !== null) ? 'seasonOver' : 'noEstimate';
+}
+
+/** "Sonnenblume seit ca. 12. Jul", or null when no plant is in flower. */
+function describeCurrentBloom(
+  { plants }: ApiaryResponse,
+  today: IsoDate,
+  formatter: Formatter,
+): string | null {
+  const plant = plants
+    .filter(({ bloomWindow }) => bloomWindow && getBloomStage(bloomWindow, today) === 'started')
+    .at(-1);
+  return plant
+    ? `${getPlantName(plant.plantId, formatter.language)} ${describeBloomWindow(plant, today, formatter)}`
+    : null;
 }
 
 /** How much of the time from the previous bloom, or New Year, to `nextDate` has passed. */
@@ -50,6 +70,7 @@ export function ApiaryRow({ apiary, today, onPress }: ApiaryRowProps): ReactElem
   const nextBloom = findNextBloom(apiary);
   const bloomText =
     (nextBloom && describeUpcomingBloom(nextBloom, today, formatter)) ??
+    describeCurrentBloom(apiary, today, formatter) ??
     t(getMissingBloomKey(apiary));
   const gtsText = formatter.formatGts(apiary.gts);
   const tileColor = getGtsColor(apiary.gts);
@@ -100,7 +121,9 @@ export function ApiaryRow({ apiary, today, onPress }: ApiaryRowProps): ReactElem
             </View>
           )}
         </View>
-        <Icon name="chevron-right" color="textSecondary" />
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color="textSecondary" />
+        </View>
       </Card>
     </Touchable>
   );

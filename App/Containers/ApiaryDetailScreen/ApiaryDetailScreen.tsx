@@ -55,7 +55,10 @@ function ApiaryDetail({ apiary, notice }: LoadedApiary): ReactElement {
       action={{ icon: 'pencil-outline', label: t('detail.edit'), onPress: openEditor }}
     >
       {notice}
-      <CurrentGts apiary={apiary} />
+      <CurrentGts
+        apiary={apiary}
+        onExplain={() => navigation.navigate('KnowledgeArticle', { articleId: 'introduction' })}
+      />
       {apiary.gts === null ? (
         <Notice message={t('detail.noData')} />
       ) : (

@@ -2,6 +2,12 @@ import { createStyles, fontFamilies, spacing } from '../../Theme';
 
 export const useStyles = createStyles(() => ({
   current: { marginTop: -spacing.half, paddingHorizontal: spacing.half },
+  currentValue: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -spacing.compact,
+  },
   currentDetails: {
     flexDirection: 'row',
     flexWrap: 'wrap',

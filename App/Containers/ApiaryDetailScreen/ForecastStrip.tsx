@@ -51,7 +51,7 @@ function ForecastColumn({ day }: { day: ForecastDay }): ReactElement {
         <View style={styles.frost}>
           <Icon name="snowflake" size={13} color="infoText" />
           <AppText variant="caption" color="infoText" maxFontSizeMultiplier={1}>
-            {frostTemperature}°
+            −{-frostTemperature}°
           </AppText>
         </View>
       )}

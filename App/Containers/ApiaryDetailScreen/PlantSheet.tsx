@@ -58,7 +58,6 @@ export function PlantSheet({
   );
   const footer = (
     <Button
-      icon="flower-outline"
       label={t(bloomSource === 'record' ? 'plant.editRecord' : 'plant.record')}
       onPress={openRecord}
     />

@@ -80,7 +80,7 @@ export function ApiaryEditScreen({ route: { params } }: ScreenProps<'ApiaryEdit'
 
   const footer = (
     <>
-      {!!saveError && (
+      {!!saveError && !isSubmitting && (
         <Notice
           tone="danger"
           icon="alert-outline"

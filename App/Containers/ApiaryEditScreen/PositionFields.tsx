@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '../../Components/AppText';
 import { Button } from '../../Components/Button';
@@ -16,10 +16,8 @@ import { isElevationInRange, readCoordinates } from './ApiaryFormSchema';
 import { LocateButton } from './LocateButton';
 import type { ApiaryForm } from './useApiaryForm';
 
-const PLACEHOLDERS = { lat: 51.31, lon: 9.49 };
-
 export function PositionFields({ form }: { form: ApiaryForm }): ReactElement {
-  const { t, i18n } = useTranslation('apiaries');
+  const { t } = useTranslation('apiaries');
   const styles = useStyles();
   const navigation = useNavigation();
   const { control, setPosition } = form;
@@ -54,7 +52,7 @@ export function PositionFields({ form }: { form: ApiaryForm }): ReactElement {
               control={control}
               name={field}
               label={t(`edit.${field}`)}
-              placeholder={PLACEHOLDERS[field].toLocaleString(i18n.language)}
+              placeholder={t(`edit.${field}Placeholder`)}
               keyboardType="numbers-and-punctuation"
               autoCorrect={false}
               onChangeText={text => form.changeCoordinateText(field, text)}
@@ -79,7 +77,7 @@ export function PositionFields({ form }: { form: ApiaryForm }): ReactElement {
         name="elevation"
         label={t('edit.elevation')}
         hint={t('edit.elevationHint')}
-        keyboardType="numbers-and-punctuation"
+        keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
         onChangeText={form.changeElevationText}
       />
     </Card>

@@ -92,7 +92,7 @@ export function Chat({ conversation, dataNotice }: ChatProps): ReactElement {
         <Suggestions onSelect={submitQuestion} />
       )}
       <View style={styles.composer}>
-        {dataNotice}
+        {!request.isError && dataNotice}
         {isAvailable ? (
           <Composer
             draft={draft}

@@ -11,6 +11,7 @@ import { Screen } from '../../Components/Screen';
 import { useFormatter } from '../../Helpers/Formatter';
 import { findCellIndex } from '../../Models/Cells';
 import type { MapCamera } from '../../Services/MapService';
+import { useRefreshGridOutlookQuery } from '../../Stores/Grid/GridApi';
 import { selectGridOutlook } from '../../Stores/Grid/GridSlice';
 import { useAppSelector } from '../../Stores/Hooks';
 import { spacing } from '../../Theme';
@@ -30,6 +31,7 @@ export function LocationPickerScreen({
     coordinates ? { center: coordinates, zoom: KNOWN_POSITION_ZOOM } : COVERAGE_CAMERA,
   );
   const isCovered = coordinates !== undefined && findCellIndex(coordinates) !== null;
+  useRefreshGridOutlookQuery();
   const outlook = useAppSelector(selectGridOutlook);
   const heatmap = useMemo(
     () =>

@@ -7,7 +7,7 @@ import type { IsoDate } from '../../Helpers/Dates';
 import { useFormatter } from '../../Helpers/Formatter';
 import type { GridOutlook } from '../../Models/Generated/api';
 import { describeDayKind, findCommonObservedDate } from './DayTexts';
-import { PANEL_FONT_SCALE, useStyles } from './MapScreenStyle';
+import { useStyles } from './MapScreenStyle';
 import { StepSlider } from './StepSlider';
 
 interface ForecastControlsProps {
@@ -34,14 +34,11 @@ export function ForecastControls({
   return (
     <>
       <View style={styles.titleRow}>
-        <AppText variant="heading" maxFontSizeMultiplier={PANEL_FONT_SCALE}>
-          {dateText}
-        </AppText>
+        <AppText variant="heading">{dateText}</AppText>
         <View style={[styles.kindLabel, isForecast && styles.forecastLabel]}>
           <AppText
             variant={isForecast ? 'captionStrong' : 'caption'}
             color={isForecast ? 'accentText' : 'textSecondary'}
-            maxFontSizeMultiplier={PANEL_FONT_SCALE}
           >
             {kindText}
           </AppText>

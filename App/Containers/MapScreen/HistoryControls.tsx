@@ -14,7 +14,7 @@ import {
   moveToSeason,
 } from '../../Helpers/Dates';
 import { useFormatter } from '../../Helpers/Formatter';
-import { PANEL_FONT_SCALE, useStyles } from './MapScreenStyle';
+import { useStyles } from './MapScreenStyle';
 import { StepSlider } from './StepSlider';
 import type { HistoryPlayback } from './useHistoryPlayback';
 
@@ -37,12 +37,7 @@ export function HistoryControls({ playback }: { playback: HistoryPlayback }): Re
           isDisabled={date === seasonStart}
           onPress={() => selectDate(addDaysToDate(date, -1))}
         />
-        <AppText
-          variant="heading"
-          align="center"
-          maxFontSizeMultiplier={PANEL_FONT_SCALE}
-          style={styles.historyDate}
-        >
+        <AppText variant="heading" align="center" style={styles.historyDate}>
           {formatDate(date, 'dayShortMonth')}
         </AppText>
         <IconButton

@@ -7,7 +7,7 @@ import { Icon } from '../../Components/Icon';
 import { Touchable } from '../../Components/Touchable';
 import { BLOOM_CLASS_COLORS, GTS_RAMP, NORMAL_RAMP } from '../../Theme';
 import { LEGEND_INTERVAL_COUNT, NORMAL_RANGE } from '../../Components/Map/ColorScales';
-import { PANEL_FONT_SCALE, useStyles } from './MapScreenStyle';
+import { useStyles } from './MapScreenStyle';
 import { RampLegend } from './RampLegend';
 import type { GtsScale } from './useGtsScale';
 import type { LayerName } from './useHeatmap';
@@ -52,13 +52,7 @@ function GtsLegend({ range, isFitted, isReadable, toggle }: GtsScale): ReactElem
         </View>
       </View>
       {!isReadable && (
-        <AppText
-          variant="captionStrong"
-          color="accentText"
-          align="center"
-          maxFontSizeMultiplier={PANEL_FONT_SCALE}
-          style={styles.fitHint}
-        >
+        <AppText variant="captionStrong" color="accentText" align="center" style={styles.fitHint}>
           {t('legend.fitHint')}
         </AppText>
       )}
@@ -87,16 +81,11 @@ function BloomLegend(): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   return (
-    <View style={styles.legend}>
+    <View style={[styles.legend, styles.classLegend]}>
       {(['started', 'soon', 'later'] as const).map(bloomClass => (
         <View key={bloomClass} style={styles.ramp}>
           <View style={[styles.swatch, { backgroundColor: BLOOM_CLASS_COLORS[bloomClass] }]} />
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            align="center"
-            maxFontSizeMultiplier={PANEL_FONT_SCALE}
-          >
+          <AppText variant="caption" color="textSecondary" align="center">
             {t(`legend.${bloomClass}`)}
           </AppText>
         </View>

@@ -26,7 +26,7 @@ export function LayerStatus({ query, heatmap }: LayerStatusProps): ReactElement 
   if (query?.isFetching) {
     return (
       <View style={styles.spinner}>
-        <ActivityIndicator aria-label={t('common:loading')} color={colors.primaryStrong} />
+        <ActivityIndicator accessibilityLabel={t('common:loading')} color={colors.primaryStrong} />
       </View>
     );
   }

@@ -5,18 +5,20 @@ import { View } from 'react-native';
 
 import { Chip } from '../../Components/Chip';
 import { ChipRow } from '../../Components/ChipRow';
+import { FontScaleLimitContext } from '../../Components/FontScaleLimit';
 import { COVERAGE_CAMERA, CoverageMap } from '../../Components/Map/CoverageMap';
 import { SkeletonBlock } from '../../Components/Skeleton';
 import { findCellIndex } from '../../Models/Cells';
-import type { GridOutlook } from '../../Models/Generated/api';
+import type { GridOutlook, PlantId } from '../../Models/Generated/api';
 import type { Coordinates } from '../../Services/MapService';
 import { selectToday } from '../../Stores/Calendar/CalendarSlice';
-import { bloomPlantChosen, selectBloomPlantId } from '../../Stores/Grid/GridSlice';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { toastShown } from '../../Stores/Toast/ToastSlice';
 import { BloomPlantPicker } from './BloomPlantPicker';
 import { CellSheet } from './CellSheet';
+import { FirstSteps } from './FirstSteps';
 import { ForecastControls } from './ForecastControls';
+import { getSeasonalPlantId } from './getSeasonalPlantId';
 import { HistoryControls } from './HistoryControls';
 import { LayerLegend } from './LayerLegend';
 import { LayerStatus } from './LayerStatus';
@@ -26,6 +28,9 @@ import { useApiaryMarkers } from './useApiaryMarkers';
 import { useGtsScale } from './useGtsScale';
 import { LAYER_NAMES, type LayerName, useHeatmap } from './useHeatmap';
 import { useHistoryPlayback } from './useHistoryPlayback';
+
+// The controls grow less with the system font scale, so that the map stays visible.
+const CONTROLS_FONT_SCALE = 1.3;
 
 interface MapContentProps {
   /** Null until the first download ends. */
@@ -47,20 +52,27 @@ export function MapContent({ outlook, checkedAt, notice }: MapContentProps): Rea
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
-  const bloomPlantId = useAppSelector(selectBloomPlantId);
   const markers = useApiaryMarkers();
   const [layerName, setLayerName] = useState<LayerName>('gts');
+  const [chosenPlantId, setChosenPlantId] = useState<PlantId | null>(null);
   const [forecastDayIndex, setForecastDayIndex] = useState(0);
   const [selection, setSelection] = useState<CellSelection | null>(null);
   const [panelHeight, setPanelHeight] = useState(ESTIMATED_PANEL_HEIGHT);
 
+  const bloomPlantId = chosenPlantId ?? getSeasonalPlantId(today);
   const isHistory = layerName === 'history';
   const playback = useHistoryPlayback(today, isHistory);
   const days = isHistory ? playback.days : outlook?.days;
   const dayIndex = isHistory ? playback.dayIndex : forecastDayIndex;
   const day = days?.[dayIndex];
   const gtsScale = useGtsScale(day?.gts);
-  const { heatmap, layerQuery } = useHeatmap(layerName, days, dayIndex, gtsScale.range);
+  const { heatmap, layerQuery } = useHeatmap(
+    layerName,
+    days,
+    dayIndex,
+    gtsScale.range,
+    bloomPlantId,
+  );
 
   function selectCell(coordinates: Coordinates): void {
     const cellIndex = findCellIndex(coordinates);
@@ -84,7 +96,7 @@ export function MapContent({ outlook, checkedAt, notice }: MapContentProps): Rea
   }
 
   return (
-    <>
+    <FontScaleLimitContext value={CONTROLS_FONT_SCALE}>
       <CoverageMap
         heatmap={heatmap}
         selectedCellIndex={selection?.isOpen ? selection.cellIndex : null}
@@ -107,12 +119,10 @@ export function MapContent({ outlook, checkedAt, notice }: MapContentProps): Rea
           ))}
         </ChipRow>
         {notice}
+        {layerName === 'gts' && <FirstSteps />}
         {layerName === 'bloom' && (
           <View style={styles.plantPicker}>
-            <BloomPlantPicker
-              plantId={bloomPlantId}
-              onSelect={plantId => dispatch(bloomPlantChosen(plantId))}
-            />
+            <BloomPlantPicker plantId={bloomPlantId} onSelect={setChosenPlantId} />
           </View>
         )}
         <LayerStatus query={isHistory ? playback.query : layerQuery} heatmap={heatmap} />
@@ -159,6 +169,6 @@ export function MapContent({ outlook, checkedAt, notice }: MapContentProps): Rea
           onClose={closeSheet}
         />
       )}
-    </>
+    </FontScaleLimitContext>
   );
 }

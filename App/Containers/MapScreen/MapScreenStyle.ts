@@ -1,7 +1,5 @@
 import { createStyles, metrics, spacing } from '../../Theme';
 
-/** The panel grows less with the system font scale, so that the map stays visible. */
-export const PANEL_FONT_SCALE = 1.3;
 export const LAYER_ROW_HEIGHT = 56;
 export const ESTIMATED_PANEL_HEIGHT = 172;
 
@@ -75,10 +73,16 @@ export const useStyles = createStyles(colors => ({
     gap: spacing.single,
   },
   ramp: { flex: 1, gap: 3 },
+  classLegend: { alignItems: 'flex-start', paddingTop: 9, paddingBottom: spacing.half },
   swatch: { height: 10, borderRadius: 5 },
   fitIndicator: { padding: 6, borderRadius: 8, backgroundColor: colors.primaryTint },
   activeFitIndicator: { backgroundColor: colors.primary },
-  fitHint: { marginBottom: spacing.single },
+  fitHint: {
+    marginBottom: spacing.single,
+    padding: 6,
+    borderRadius: 8,
+    backgroundColor: colors.primaryTint,
+  },
   historyRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { AppText } from '../../Components/AppText';
-import { PANEL_FONT_SCALE, useStyles } from './MapScreenStyle';
+import { useStyles } from './MapScreenStyle';
 
 const BAR_HEIGHT = 10;
 
@@ -25,12 +25,7 @@ export function RampLegend({ ramp, labels }: { ramp: string[]; labels: string[] 
       </Svg>
       <View style={styles.spreadRow}>
         {labels.map(label => (
-          <AppText
-            key={label}
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={PANEL_FONT_SCALE}
-          >
+          <AppText key={label} variant="caption" color="textSecondary">
             {label}
           </AppText>
         ))}

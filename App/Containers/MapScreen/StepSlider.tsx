@@ -23,7 +23,8 @@ export function StepSlider({
   const colors = useColors();
   return (
     <Slider
-      aria-label={label}
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       aria-valuetext={valueText}
       value={index}
       maximumValue={maximumIndex}

@@ -3,10 +3,8 @@ import { useMemo } from 'react';
 
 import type { Heatmap } from '../../Components/Map/CoverageMap';
 import { countDaysBetween } from '../../Helpers/Dates';
-import type { GridDay } from '../../Models/Generated/api';
+import type { GridDay, PlantId } from '../../Models/Generated/api';
 import { useGetBloomLayerQuery, useGetNormalLayerQuery } from '../../Stores/Grid/GridApi';
-import { selectBloomPlantId } from '../../Stores/Grid/GridSlice';
-import { useAppSelector } from '../../Stores/Hooks';
 import {
   createBloomFill,
   createGtsFill,
@@ -29,8 +27,8 @@ export function useHeatmap(
   days: GridDay[] | undefined,
   dayIndex: number,
   gtsRange: ValueRange,
+  bloomPlantId: PlantId,
 ): HeatmapResult {
-  const bloomPlantId = useAppSelector(selectBloomPlantId);
   const bloomQuery = useGetBloomLayerQuery(layerName === 'bloom' ? bloomPlantId : skipToken);
   const normalQuery = useGetNormalLayerQuery(layerName === 'normal' ? undefined : skipToken);
   const bloomLayer = bloomQuery.currentData;

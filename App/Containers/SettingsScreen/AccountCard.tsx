@@ -43,11 +43,11 @@ export function AccountCard({ user }: { user: UserResponse }): ReactElement {
   return (
     <Card style={styles.accountCard}>
       <View style={styles.identity}>
-        <Hexagon size={56} fill={useColors().primary}>
-          <Icon name="account-outline" size={28} color="onPrimary" />
+        <Hexagon size={48} fill={useColors().primary}>
+          <Icon name="account-outline" size={24} color="onPrimary" />
         </Hexagon>
         <View style={styles.identityTexts}>
-          <AppText variant="heading">{user.isDemo ? t('settings.demoTitle') : user.email}</AppText>
+          <AppText variant="label">{user.isDemo ? t('settings.demoTitle') : user.email}</AppText>
           <View style={styles.badgeRow}>
             <Badge tone={tone} label={t(badgeKey)} />
           </View>

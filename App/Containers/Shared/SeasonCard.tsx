@@ -31,6 +31,9 @@ export function SeasonCard({
   const emptySeasons = comparison.past.filter(
     ({ values }) => values.length > 0 && findLastValueIndex(values) < 0,
   );
+  const hasCurves = [comparison.current, ...comparison.past].some(
+    ({ values }) => findLastValueIndex(values) >= 0,
+  );
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -42,9 +45,8 @@ export function SeasonCard({
           chosenSeasons={comparison.past.map(series => series.season)}
         />
       </View>
-      {isLoading ? (
-        <SkeletonBlock height={chartHeight + READINGS_HEIGHT} />
-      ) : (
+      {isLoading && <SkeletonBlock height={chartHeight + READINGS_HEIGHT} />}
+      {!isLoading && hasCurves && (
         <SeasonChart comparison={comparison} endIndex={endIndex} height={chartHeight} />
       )}
       {emptySeasons.length > 0 && (
@@ -67,12 +69,13 @@ export function SeasonCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.half, gap: spacing.half },
+  card: { paddingTop: spacing.half, gap: spacing.single },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.single,
+    marginBottom: -spacing.half,
   },
 });

@@ -18,6 +18,7 @@ import { createSeasonCsvFile } from '../../Helpers/SeasonCsvFile';
 import type { ApiaryResponse } from '../../Models/Generated/api';
 import { useFileSharing } from '../../Stores/Toast/useFileSharing';
 import { SeasonCard } from './SeasonCard';
+import { sortApiaries } from './sortApiaries';
 import { useSeasonComparison } from './useSeasonComparison';
 
 const CHART_HEIGHT = 260;
@@ -75,7 +76,7 @@ export function YearComparison({ apiaries, initialApiary }: YearComparisonProps)
       <OptionSheet
         isVisible={isChoosingApiary}
         title={t('chooseApiary')}
-        options={apiaries.map(({ id, name }) => ({ value: id, label: name }))}
+        options={sortApiaries(apiaries).map(({ id, name }) => ({ value: id, label: name }))}
         selectedValue={apiary.id}
         onSelect={setApiaryId}
         onClose={() => setIsChoosingApiary(false)}

@@ -58,7 +58,7 @@ afterEach(() => {
 });
 
 test.each([
-  ['MapTab', undefined, 'Past years'],
+  ['MapTab', undefined, 'History'],
   ['ApiariesTab', undefined, 'Cherry from about 17 April'],
   ['AlertsTab', undefined, 'Goat willow'],
   ['KnowledgeTab', undefined, 'What is the GTS?'],
