@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from sqlmodel import select
 
 from tests.accounts.factories import create_user
 from tests.accounts.requests import (
@@ -13,6 +14,7 @@ from tests.accounts.requests import (
     request_reset,
     reset_password,
 )
+from trachtblick.delivery.models import Device
 
 
 @pytest.fixture
@@ -46,6 +48,15 @@ def test_reset_revokes_the_token_of_whoever_registered_the_address(client, code)
     reset_password(client, code)
 
     assert client.get("/account", headers=earlier_headers).status_code == 401
+
+
+def test_reset_unregisters_the_devices(client, session, code):
+    headers = get_auth_headers(log_in(client))
+    client.put(f"/devices/{'a' * 16}", json={"platform": "ios"}, headers=headers).raise_for_status()
+
+    reset_password(client, code)
+
+    assert session.exec(select(Device)).all() == []
 
 
 def test_code_works_once(client, code):

@@ -21,6 +21,10 @@ def fail_logins(client, attempt_count):
         log_in(client, password="wrong")
 
 
+def create_client(app, ip_address):
+    return TestClient(app, client=(ip_address, 50000))
+
+
 def test_11th_login_for_one_address_is_refused(client):
     register_account(client)
     fail_logins(client, 10)
@@ -29,6 +33,42 @@ def test_11th_login_for_one_address_is_refused(client):
 
     assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
     assert response.headers["Retry-After"] == "900"
+
+
+def test_failed_logins_from_another_network_do_not_lock_out_the_owner(app, client):
+    register_account(client)
+
+    fail_logins(create_client(app, "192.0.2.1"), 101)
+
+    assert log_in(client).status_code == 200
+
+
+def test_101st_login_for_one_address_is_refused_from_every_network(app, client):
+    register_account(client)
+
+    for index in range(10):
+        fail_logins(create_client(app, f"192.0.2.{index}"), 10)
+
+    assert log_in(client).status_code == 429
+
+
+@pytest.mark.parametrize(
+    ("first_ip", "second_ip", "expected_status_code"),
+    [
+        pytest.param("2001:db8:0:1::1", "2001:db8:0:1:ffff::2", 429, id="same IPv6 prefix"),
+        pytest.param("2001:db8:0:1::1", "2001:db8:0:2::1", 401, id="other IPv6 prefix"),
+        pytest.param("::ffff:192.0.2.1", "192.0.2.1", 429, id="same mapped IPv4 address"),
+        pytest.param("::ffff:192.0.2.1", "::ffff:192.0.2.2", 401, id="other mapped IPv4 address"),
+    ],
+)
+def test_addresses_of_one_network_share_a_limit(
+    app, client, first_ip, second_ip, expected_status_code
+):
+    fail_logins(create_client(app, first_ip), 10)
+
+    response = log_in(create_client(app, second_ip))
+
+    assert response.status_code == expected_status_code
 
 
 def test_login_limit_ends_after_15_minutes(client, clock):

@@ -2,20 +2,18 @@
 
 from fastapi import APIRouter
 
+from trachtblick.accounts.client_network import ClientNetwork
 from trachtblick.accounts.codes import redeem_code
-from trachtblick.accounts.dependencies import (
-    ClientIp,
-    CurrentUser,
-    RateLimiterDependency,
-    WritableUser,
-)
+from trachtblick.accounts.dependencies import CurrentUser, RateLimiterDependency, WritableUser
 from trachtblick.accounts.mails import enqueue_code_mail
 from trachtblick.accounts.models import CodePurpose
 from trachtblick.accounts.rate_limits import (
     LOGINS_PER_EMAIL,
-    LOGINS_PER_IP,
+    LOGINS_PER_EMAIL_AND_NETWORK,
+    LOGINS_PER_NETWORK,
     MAILS_PER_EMAIL,
-    MAILS_PER_IP,
+    MAILS_PER_NETWORK,
+    RateLimiter,
 )
 from trachtblick.accounts.revocation import commit_revocation
 from trachtblick.accounts.schemas import (
@@ -35,6 +33,7 @@ from trachtblick.accounts.service import (
 )
 from trachtblick.accounts.tokens import create_auth_response
 from trachtblick.core.dependencies import ContextDependency, NowDependency, SessionDependency
+from trachtblick.delivery.devices import unregister_all_devices
 
 router = APIRouter(prefix="/auth")
 
@@ -42,14 +41,14 @@ router = APIRouter(prefix="/auth")
 @router.post("/register", status_code=201)
 def register_account(
     body: RegistrationRequest,
-    client_ip: ClientIp,
+    network: ClientNetwork,
     rate_limiter: RateLimiterDependency,
     session: SessionDependency,
     context: ContextDependency,
     now: NowDependency,
 ) -> None:
     """The response is the same whether or not the address already has an account."""
-    rate_limiter.count_request(MAILS_PER_IP, client_ip)
+    rate_limiter.count_request(MAILS_PER_NETWORK, network)
     rate_limiter.count_request(MAILS_PER_EMAIL, body.email)
     register_user(session, context.settings, body, now)
     session.commit()
@@ -58,16 +57,17 @@ def register_account(
 @router.post("/login")
 def log_in(
     body: LoginRequest,
-    client_ip: ClientIp,
+    network: ClientNetwork,
     rate_limiter: RateLimiterDependency,
     session: SessionDependency,
     context: ContextDependency,
     now: NowDependency,
 ) -> AuthResponse:
-    rate_limiter.count_request(LOGINS_PER_IP, client_ip)
+    rate_limiter.count_request(LOGINS_PER_NETWORK, network)
+    rate_limiter.count_request(LOGINS_PER_EMAIL_AND_NETWORK, body.email, network)
     rate_limiter.count_request(LOGINS_PER_EMAIL, body.email)
     user = authenticate_user(session, body)
-    rate_limiter.reset_counter(LOGINS_PER_EMAIL, body.email)
+    _reset_login_counters(rate_limiter, body.email, network)
     session.commit()
     return create_auth_response(user, context.settings, now)
 
@@ -98,14 +98,14 @@ def verify_email(
 @router.post("/resend", status_code=204)
 def resend_verification_code(
     user: WritableUser,
-    client_ip: ClientIp,
+    network: ClientNetwork,
     rate_limiter: RateLimiterDependency,
     session: SessionDependency,
     context: ContextDependency,
     now: NowDependency,
 ) -> None:
     if not user.email_verified:
-        rate_limiter.count_request(MAILS_PER_IP, client_ip)
+        rate_limiter.count_request(MAILS_PER_NETWORK, network)
         rate_limiter.count_request(MAILS_PER_EMAIL, user.email)
         enqueue_code_mail(session, context.settings, user, CodePurpose.VERIFICATION, now)
         session.commit()
@@ -114,14 +114,14 @@ def resend_verification_code(
 @router.post("/forgot", status_code=204)
 def request_password_reset(
     body: ForgotPasswordRequest,
-    client_ip: ClientIp,
+    network: ClientNetwork,
     rate_limiter: RateLimiterDependency,
     session: SessionDependency,
     context: ContextDependency,
     now: NowDependency,
 ) -> None:
     """The response is the same whether or not the address has an account."""
-    rate_limiter.count_request(MAILS_PER_IP, client_ip)
+    rate_limiter.count_request(MAILS_PER_NETWORK, network)
     rate_limiter.count_request(MAILS_PER_EMAIL, body.email)
     if user := find_user(session, body.email):
         enqueue_code_mail(session, context.settings, user, CodePurpose.PASSWORD_RESET, now)
@@ -131,14 +131,21 @@ def request_password_reset(
 @router.post("/reset")
 def reset_password(
     body: ResetPasswordRequest,
-    client_ip: ClientIp,
+    network: ClientNetwork,
     rate_limiter: RateLimiterDependency,
     session: SessionDependency,
     context: ContextDependency,
     now: NowDependency,
 ) -> AuthResponse:
-    rate_limiter.count_request(LOGINS_PER_IP, client_ip)
+    rate_limiter.count_request(LOGINS_PER_NETWORK, network)
     user = replace_password(session, context.settings, body, now)
-    rate_limiter.reset_counter(LOGINS_PER_EMAIL, body.email)
+    _reset_login_counters(rate_limiter, body.email, network)
+    # Their tokens are revoked, so they could neither fetch a push nor unregister.
+    unregister_all_devices(session, user.id)
     commit_revocation(session, context, user.id)
     return create_auth_response(user, context.settings, now)
+
+
+def _reset_login_counters(rate_limiter: RateLimiter, email: str, network: str) -> None:
+    rate_limiter.reset_counter(LOGINS_PER_EMAIL_AND_NETWORK, email, network)
+    rate_limiter.reset_counter(LOGINS_PER_EMAIL, email)

@@ -59,7 +59,7 @@ class OneTimeCode(SQLModel, table=True):
 
 
 class RateLimitCounter(SQLModel, table=True):
-    """The requests of one IP or e-mail address in the current window of one limit."""
+    """The requests of one network, e-mail address or user in the current window of one limit."""
 
     __tablename__ = "rate_limit_counters"
 

@@ -21,10 +21,12 @@ class RateLimit:
     window: timedelta
 
 
-# The limits per IP address leave each of 30 people on one network several tries.
-LOGINS_PER_IP = RateLimit("logins_per_ip", 300, timedelta(minutes=15))
-MAILS_PER_IP = RateLimit("mails_per_ip", 150, timedelta(hours=1))
-LOGINS_PER_EMAIL = RateLimit("logins_per_email", 10, timedelta(minutes=15))
+# The limits per network leave each of 30 people in one classroom several tries.
+LOGINS_PER_NETWORK = RateLimit("logins_per_network", 300, timedelta(minutes=15))
+MAILS_PER_NETWORK = RateLimit("mails_per_network", 150, timedelta(hours=1))
+LOGINS_PER_EMAIL_AND_NETWORK = RateLimit("logins_per_email_and_network", 10, timedelta(minutes=15))
+# Higher than one network can reach, so that its wrong passwords do not lock out the owner.
+LOGINS_PER_EMAIL = RateLimit("logins_per_email", 100, timedelta(hours=1))
 MAILS_PER_EMAIL = RateLimit("mails_per_email", 5, timedelta(hours=1))
 
 
@@ -34,7 +36,7 @@ class RateLimiter:
     settings: Settings
     now: datetime
 
-    def count_request(self, limit: RateLimit, key: str) -> None:
+    def count_request(self, limit: RateLimit, *key: str) -> None:
         """Count a request of `key`, and raise 429 above `limit`.
 
         It commits the session, so that a request that fails afterwards still counts.
@@ -61,11 +63,11 @@ class RateLimiter:
             message = f"Too many requests. Retry in {wait_seconds} seconds."
             raise ApiError(429, "rate_limited", message, {"Retry-After": str(wait_seconds)})
 
-    def reset_counter(self, limit: RateLimit, key: str) -> None:
+    def reset_counter(self, limit: RateLimit, *key: str) -> None:
         key_hash = self._hash_key(limit, key)
         self.session.exec(
             delete(RateLimitCounter).where(col(RateLimitCounter.key_hash) == key_hash)
         )
 
-    def _hash_key(self, limit: RateLimit, key: str) -> str:
-        return compute_digest(self.settings, limit.name, key)
+    def _hash_key(self, limit: RateLimit, key: tuple[str, ...]) -> str:
+        return compute_digest(self.settings, limit.name, *key)

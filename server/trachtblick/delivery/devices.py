@@ -39,6 +39,10 @@ def unregister_device(session: Session, user_id: UUID, token: str) -> None:
     delete_devices(session, _build_device_filter(user_id, token))
 
 
+def unregister_all_devices(session: Session, user_id: UUID) -> None:
+    delete_devices(session, col(Device.user_id) == user_id)
+
+
 def delete_devices(session: Session, condition: ColumnElement[bool]) -> None:
     """Delete the matching devices. A push that no other device has queued is marked as failed."""
     push_ids = session.exec(select(DevicePush.id).join(Device).where(condition)).all()
