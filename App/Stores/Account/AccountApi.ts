@@ -39,6 +39,8 @@ export const accountApi = api.injectEndpoints({
     resetPassword: build.mutation<AuthResponse, ResetPasswordRequest>({
       query: data => ({ url: '/auth/reset', method: 'POST', data }),
     }),
+    // A mutation, because the session slice stores the user.
+    fetchAccount: build.mutation<UserResponse, void>({ query: () => ({ url: '/account' }) }),
     updateAccount: build.mutation<UserResponse, AccountUpdate>({
       query: data => ({ url: '/account', method: 'PATCH', data }),
     }),

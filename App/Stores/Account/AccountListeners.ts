@@ -1,15 +1,15 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import type { StartListening } from '../CreateStore';
-import { sessionRestored, signedIn, userUpdated } from '../Session/SessionSlice';
+import { selectIsSignedIn, sessionRestored, signedIn, userUpdated } from '../Session/SessionSlice';
 import { languageChanged } from '../Settings/SettingsSlice';
 import { accountApi } from './AccountApi';
 import { refreshSession, uploadLanguage } from './AccountThunks';
 
 export function registerAccountListeners(startListening: StartListening): void {
-  const { updateAccount, verifyEmail } = accountApi.endpoints;
+  const { fetchAccount, updateAccount, verifyEmail } = accountApi.endpoints;
 
-  for (const endpoint of [updateAccount, verifyEmail]) {
+  for (const endpoint of [fetchAccount, updateAccount, verifyEmail]) {
     startListening({
       matcher: endpoint.matchFulfilled,
       effect: ({ payload }, { dispatch }) => {
@@ -21,6 +21,16 @@ export function registerAccountListeners(startListening: StartListening): void {
   startListening({
     actionCreator: sessionRestored,
     effect: (_, { dispatch }) => dispatch(refreshSession()),
+  });
+
+  // An unsubscribe link or another phone can change the user while the app is in the background.
+  startListening({
+    actionCreator: accountApi.internalActions.onFocus,
+    effect: async (_, { dispatch, getState }) => {
+      if (selectIsSignedIn(getState())) {
+        await dispatch(fetchAccount.initiate(undefined, { track: false }));
+      }
+    },
   });
 
   startListening({

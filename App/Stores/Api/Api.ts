@@ -7,6 +7,7 @@ import {
   sendApiRequest,
 } from '../../Services/ApiService';
 import type { Services } from '../../Services/Services';
+import { probeConnection } from '../Connection/ConnectionProbe';
 import { connectionChanged } from '../Connection/ConnectionSlice';
 import { selectAccessToken, type SessionState, signedOut } from '../Session/SessionSlice';
 import { isRehydrationOf } from '../Persistence';
@@ -14,6 +15,11 @@ import { isRehydrationOf } from '../Persistence';
 interface ResponseMeta {
   status: number;
   etag: string | null;
+}
+
+/** A timeout or a status from 502 up can affect one request or the whole server. */
+function isPossibleOutage({ code, status }: ApiError): boolean {
+  return code === 'timeout' || (status !== null && status >= 502);
 }
 
 const queryWithAxios: BaseQueryFn<ApiRequest, unknown, ApiError, object, ResponseMeta> = async (
@@ -32,7 +38,11 @@ const queryWithAxios: BaseQueryFn<ApiRequest, unknown, ApiError, object, Respons
     };
   } catch (requestError) {
     const error = convertToApiError(requestError);
-    dispatch(connectionChanged({ isOffline: error.code === 'offline' }));
+    if (isPossibleOutage(error)) {
+      dispatch(probeConnection());
+    } else {
+      dispatch(connectionChanged({ isOffline: error.code === 'offline' }));
+    }
     // A late 401 for a previous token must not end the current session.
     if (error.status === 401 && accessToken !== null && accessToken === getAccessToken()) {
       dispatch(signedOut());
@@ -44,7 +54,7 @@ const queryWithAxios: BaseQueryFn<ApiRequest, unknown, ApiError, object, Respons
 /** Each domain adds its endpoints with `api.injectEndpoints`. */
 export const api = createApi({
   baseQuery: queryWithAxios,
-  tagTypes: ['Account', 'AlertRules', 'Apiaries', 'Assistant', 'BloomRecords', 'Inbox'],
+  tagTypes: ['AlertRules', 'Apiaries', 'Assistant', 'BloomRecords', 'Inbox'],
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,

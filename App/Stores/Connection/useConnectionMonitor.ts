@@ -4,18 +4,13 @@ import { AppState } from 'react-native';
 
 import { api } from '../Api/Api';
 import { useAppDispatch, useAppSelector } from '../Hooks';
+import { probeConnection } from './ConnectionProbe';
 import { connectionChanged, selectIsOffline } from './ConnectionSlice';
 
 const PROBE_INTERVAL_MS = 5000;
 
 // NetInfo's own reachability check would contact a third-party host.
 NetInfo.configure({ reachabilityShouldRun: () => false });
-
-const connectionApi = api.injectEndpoints({
-  endpoints: build => ({
-    probeConnection: build.mutation<unknown, void>({ query: () => ({ url: '/health' }) }),
-  }),
-});
 
 /** Tracks whether the API is reachable, and refetches after an outage or a stay in the background. */
 export function useConnectionMonitor(): void {
@@ -46,9 +41,7 @@ export function useConnectionMonitor(): void {
     if (!isOffline) {
       return;
     }
-    const intervalId = setInterval(() => {
-      dispatch(connectionApi.endpoints.probeConnection.initiate(undefined, { track: false }));
-    }, PROBE_INTERVAL_MS);
+    const intervalId = setInterval(() => dispatch(probeConnection()), PROBE_INTERVAL_MS);
     return () => {
       clearInterval(intervalId);
       dispatch(api.internalActions.onOnline());
