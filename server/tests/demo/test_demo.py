@@ -9,6 +9,7 @@ from tests.grid.factories import publish_uniform_weather
 from trachtblick.apiaries.models import Apiary
 from trachtblick.core.clock import LOCAL_TIME_ZONE
 from trachtblick.delivery.dispatch import dispatch_alerts
+from trachtblick.demo.account import ensure_demo_user
 from trachtblick.grid.cells import get_cell
 from trachtblick.mail.models import OutboxMail
 
@@ -50,6 +51,23 @@ def test_inbox_has_the_alerts_of_the_season_so_far(client, session, clock):
         ("hazel", "reached"),
     ]
     assert inbox["unreadCount"] == 2
+
+
+def test_repeated_login_does_not_wait_for_a_refresh(client, session, clock):
+    client.post("/auth/demo")
+    ensure_demo_user(session, clock.now)  # Holds the lock of a refresh.
+
+    with ThreadPoolExecutor() as executor, session:
+        response = executor.submit(client.post, "/auth/demo").result(timeout=30)
+
+    assert response.status_code == 200
+
+
+def test_login_after_a_publication_refreshes_the_inbox(client, session, clock):
+    client.post("/auth/demo")
+    publish_gts(session, clock, 100)
+
+    assert len(get_demo_inbox(client)["items"]) == 3
 
 
 def test_inbox_shows_previous_season_in_early_january(client, session, clock):
