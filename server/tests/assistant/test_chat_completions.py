@@ -9,6 +9,7 @@ from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 import pytest
 from pydantic import ValidationError
 
+from dev.ports import find_free_port
 from tests.apiaries.factories import BERN, create_apiary
 from tests.grid.factories import publish_uniform_weather
 from trachtblick.assistant.chat_completions import (
@@ -136,6 +137,15 @@ def test_long_answer_is_truncated(model_server, ask_question):
 def test_unusable_response_gives_502(model_server, ask_question, status, body):
     model_server.response_status = status
     model_server.response_body = body
+
+    assert ask_question().status_code == 502
+
+
+def test_unreachable_model_gives_502(app, ask_question):
+    base_url = f"http://127.0.0.1:{find_free_port()}/v1"
+    app.state.language_model = create_language_model(
+        AssistantSettings(assistant_base_url=base_url, assistant_model="test-model")
+    )
 
     assert ask_question().status_code == 502
 

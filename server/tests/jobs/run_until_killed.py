@@ -1,6 +1,6 @@
-"""Run the daily job and send SIGKILL to this process after a given SQL statement.
+"""Run one task of the worker and send SIGKILL to this process after a given SQL statement.
 
-Arguments: database URL, current time, part of the statement.
+Arguments: name of the task, current time, part of the statement. Settings are in the environment.
 """
 
 import signal
@@ -12,10 +12,14 @@ from sqlalchemy import event
 from dev.clock import FixedClock
 from tests.jobs.factories import create_providers
 from trachtblick.core.database import create_database_engine
-from trachtblick.jobs.daily import run_daily_job
+from trachtblick.core.settings import Settings
+from trachtblick.delivery.push_gateway import QueuePushGateway
+from trachtblick.jobs.worker import Worker
+from trachtblick.mail.smtp import MailSettings, SmtpMailer
 
-database_url, now, statement_fragment = sys.argv[1:]
-engine = create_database_engine(database_url)
+task_name, now, statement_fragment = sys.argv[1:]
+settings = Settings()
+engine = create_database_engine(settings.database_url)
 
 
 @event.listens_for(engine, "after_cursor_execute", named=True)
@@ -24,4 +28,6 @@ def kill_process(statement, **_):
         signal.raise_signal(signal.SIGKILL)
 
 
-run_daily_job(engine, create_providers(), FixedClock(datetime.fromisoformat(now)))
+clock, mailer = FixedClock(datetime.fromisoformat(now)), SmtpMailer(MailSettings())
+worker = Worker(engine, settings, clock, create_providers(), mailer, QueuePushGateway())
+getattr(worker, task_name)()

@@ -1,6 +1,8 @@
 """A loopback SMTP server without TLS that records what it receives."""
 
+from contextlib import contextmanager
 from socketserver import StreamRequestHandler, ThreadingTCPServer
+from threading import Thread
 
 
 class SmtpHandler(StreamRequestHandler):
@@ -17,6 +19,8 @@ class SmtpHandler(StreamRequestHandler):
     def choose_reply(self, command):
         if "gone@" in command:
             return b"550 gone@example.org is unknown\r\n"
+        if "later@" in command:
+            return b"451 later@example.org cannot be checked\r\n"
         return b"221 closing\r\n" if command.upper() == "QUIT" else b"250 ok\r\n"
 
 
@@ -27,3 +31,13 @@ class SmtpServer(ThreadingTCPServer):
         super().__init__(("127.0.0.1", 0), SmtpHandler)
         self.commands = []
         self.messages = []
+
+
+@contextmanager
+def run_smtp_server():
+    with SmtpServer() as server:
+        Thread(target=server.serve_forever, args=[0.01]).start()
+        try:
+            yield server
+        finally:
+            server.shutdown()
