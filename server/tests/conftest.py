@@ -46,7 +46,11 @@ def clock():
 
 @pytest.fixture
 def settings(engine, migrated_database_url):
-    return Settings(database_url=migrated_database_url, jwt_secret="test-secret-" * 4)
+    return Settings(
+        database_url=migrated_database_url,
+        jwt_secret="test-secret-" * 4,
+        public_base_url="http://testserver",
+    )
 
 
 @pytest.fixture

@@ -62,7 +62,7 @@ def test_missing_and_invalid_settings_are_named_without_their_values():
     assert result.returncode == 1
     assert result.stderr.splitlines() == [
         "DATABASE_URL is not set.",
-        "JWT_SECRET is invalid: Value should have at least 32 items after validation, not 9",
+        "JWT_SECRET is invalid: Value error, expected at least 32 characters",
     ]
 
 

@@ -64,6 +64,59 @@ def test_alerts_of_one_user_become_one_push(session, user, push_gateway, run_dis
     ]
 
 
+def test_alerts_beyond_the_third_of_a_push_go_to_the_inbox(
+    client, session, user, headers, push_gateway, run_dispatch
+):
+    for day, name in enumerate("ABCDE", start=1):
+        created_at = datetime(2026, 1, day, tzinfo=UTC)
+        apiary = create_apiary(session, user, name=name, created_at=created_at)
+        create_notification(session, apiary, channels=["push"])
+
+    run_dispatch()
+
+    [(_, message)] = push_gateway.sent
+    items = client.get("/inbox", headers=headers).json()["items"]
+    assert message.body.splitlines()[3:] == ["+ 2 im Posteingang"]
+    assert sorted(item["body"][0] for item in items) == ["D", "E"]
+
+
+def test_mail_groups_the_apiaries_of_one_alert(session, user, mailer, deliver_mail):
+    for day, name in enumerate(("Wald", "Feld"), start=1):
+        created_at = datetime(2026, 1, day, tzinfo=UTC)
+        apiary = create_apiary(session, user, name=name, created_at=created_at)
+        create_notification(session, apiary, kind="bloom", channels=["email"])
+
+    deliver_mail()
+
+    assert mailer.sent[0].content.text.splitlines()[:3] == [
+        "Löwenzahn blüht bald",
+        "Wald: Blühbeginn voraussichtlich 8.–20. Mai.",
+        "Feld: Blühbeginn voraussichtlich 8.–20. Mai.",
+    ]
+
+
+@pytest.mark.parametrize(("kind", "is_explained"), [("reached", True), ("bloom", False)])
+def test_mail_explains_thresholds_only_when_it_has_one(
+    session, apiary, mailer, deliver_mail, kind, is_explained
+):
+    create_notification(session, apiary, kind=kind, channels=["email"])
+
+    deliver_mail()
+
+    assert ("einen Monat später" in mailer.sent[0].content.text) == is_explained
+
+
+def test_mail_has_no_link_without_public_base_url(session, apiary, settings, mailer, deliver_mail):
+    settings.public_base_url = None
+    create_notification(session, apiary, channels=["email"])
+
+    deliver_mail()
+
+    content = mailer.sent[0].content
+    assert content.headers == {}
+    assert "/unsubscribe" not in content.text + content.html
+
+
 def test_alerts_of_one_user_become_one_mail(session, apiary, mailer, deliver_mail):
     create_notification(session, apiary, plant_id="cherry", channels=["email"])
     create_notification(session, apiary, plant_id="linden", channels=["push", "email"])

@@ -1,7 +1,12 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
+from sqlmodel import select
 
 from tests.alerts.factories import create_notification, create_rule
+from tests.alerts.locks import wait_for_blocked_backend
 from tests.mail.fakes import InMemoryMailer
+from trachtblick.apiaries.models import Apiary
 from trachtblick.mail.outbox import send_pending_mail
 
 
@@ -59,6 +64,36 @@ def test_post_cancels_mail_for_pending_alerts(
     create_notification(session, apiary, plant_id="cherry", channels=["email"])
 
     client.post(unsubscribe_url)
+    run_dispatch()
+    send_pending_mail(session, mailer, clock)
+
+    assert len(mailer.sent) == 1
+
+
+def test_post_moves_an_alert_from_the_outbox_to_the_inbox(
+    client, session, apiary, headers, clock, mailer, run_dispatch, unsubscribe_url
+):
+    create_notification(session, apiary, plant_id="cherry", channels=["email"])
+    run_dispatch()
+
+    client.post(unsubscribe_url)
+    send_pending_mail(session, mailer, clock)
+
+    items = client.get("/inbox", headers=headers).json()["items"]
+    assert len(mailer.sent) == 1
+    assert [item["plantId"] for item in items] == ["cherry"]
+
+
+def test_post_covers_an_alert_that_is_being_evaluated(
+    client, session, apiary, clock, mailer, run_dispatch, unsubscribe_url
+):
+    session.exec(select(Apiary).with_for_update(read=True))
+
+    with ThreadPoolExecutor() as executor, session:
+        executor.submit(client.post, unsubscribe_url)
+        wait_for_blocked_backend(session)
+        # Its commit also releases the lock.
+        create_notification(session, apiary, plant_id="cherry", channels=["email"])
     run_dispatch()
     send_pending_mail(session, mailer, clock)
 

@@ -1,17 +1,19 @@
-from trachtblick.mail.rendering import Section, UnsubscribeLink, render_mail
+from trachtblick.mail.rendering import Row, Section, UnsubscribeLink, render_mail
 
 
 def test_user_text_is_escaped_in_html_only():
-    content = render_mail("de", "Subject", [Section("Text", heading="<b>A & B</b>")], "Footer")
+    section = Section("Heading", [Row("<b>A & B</b>", "Text")])
+
+    content = render_mail("de", "Subject", "Footer", sections=[section])
 
     assert "&lt;b&gt;A &amp; B&lt;/b&gt;" in content.html
-    assert content.text == "<b>A & B</b>\nText\n\nFooter\n\nTrachtblick"
+    assert content.text == "Heading\n<b>A & B</b>: Text\n\nFooter\n\nTrachtblick"
 
 
 def test_unsubscribe_link_adds_one_click_headers():
     link = UnsubscribeLink("Abbestellen", "https://example.org/unsubscribe?token=1")
 
-    content = render_mail("de", "Subject", [], "Footer", unsubscribe_link=link)
+    content = render_mail("de", "Subject", "Footer", unsubscribe_link=link)
 
     assert content.headers == {
         "List-Unsubscribe": "<https://example.org/unsubscribe?token=1>",

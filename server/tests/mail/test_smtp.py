@@ -2,23 +2,20 @@ import email
 import email.policy
 from contextlib import closing
 from datetime import UTC, datetime
-from threading import Thread
 from uuid import uuid4
 
 import pytest
 from pydantic import ValidationError
 
-from tests.mail.smtp_server import SmtpServer
+from tests.mail.smtp_server import SmtpServer, run_smtp_server
 from trachtblick.mail.mailer import Mail, MailContent, MailRejectedError, MailServerError
 from trachtblick.mail.smtp import MailSettings, SmtpMailer
 
 
 @pytest.fixture
 def server():
-    with SmtpServer() as server:
-        Thread(target=server.serve_forever, args=[0.01]).start()
+    with run_smtp_server() as server:
         yield server
-        server.shutdown()
 
 
 def create_mail(recipient="imkerin@example.org", subject="Blüte", headers=None):
@@ -77,8 +74,20 @@ def test_mails_share_one_connection(server):
 
 
 def test_refused_recipient_is_reported_without_the_address(server):
-    with pytest.raises(MailRejectedError, match=r"^SMTPRecipientsRefused$"):
+    with pytest.raises(MailRejectedError, match=r"^SMTPRecipientsRefused 550$"):
         send_mails(server, create_mail(recipient="gone@example.org"))
+
+
+def test_temporary_refusal_counts_as_an_outage(server):
+    with pytest.raises(MailServerError, match=r"^SMTPRecipientsRefused 451$"):
+        send_mails(server, create_mail(recipient="later@example.org"))
+
+
+def test_server_that_never_replies_times_out(monkeypatch):
+    monkeypatch.setattr("trachtblick.mail.smtp.TIMEOUT_SECONDS", 0.1)
+
+    with SmtpServer() as silent_server, pytest.raises(MailServerError):
+        send_mails(silent_server, create_mail())
 
 
 def test_unreachable_server_is_reported():
@@ -100,3 +109,8 @@ def test_server_without_tls_receives_neither_password_nor_mail(server, url_prefi
 def test_unknown_url_scheme_is_rejected():
     with pytest.raises(ValidationError, match="smtp_url"):
         MailSettings(smtp_url="https://example.org", mail_from="post@example.org")
+
+
+def test_password_that_smtplib_cannot_send_is_rejected():
+    with pytest.raises(ValidationError, match="must be ASCII"):
+        MailSettings(smtp_url="smtps://user:bl%C3%BCte@example.org", mail_from="post@example.org")

@@ -9,7 +9,7 @@ from trachtblick.accounts.codes import issue_code
 from trachtblick.accounts.models import CodePurpose, Locale, User
 from trachtblick.core.settings import Settings
 from trachtblick.mail.outbox import enqueue_mail
-from trachtblick.mail.rendering import Section, render_mail
+from trachtblick.mail.rendering import render_mail
 
 
 @dataclass(frozen=True)
@@ -83,6 +83,6 @@ def _enqueue_texts(
     session: Session, user: User, texts: MailTexts, now: datetime, code: str | None = None
 ) -> None:
     content = render_mail(
-        user.locale, texts.subject, [Section(texts.body)], texts.footer, code=code
+        user.locale, texts.subject, texts.footer, introduction=texts.body, code=code
     )
     enqueue_mail(session, user.id, content, now)

@@ -2,8 +2,16 @@
 
 from typing import Annotated
 
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import AfterValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+
+
+def validate_secret_length(secret: SecretStr) -> SecretStr:
+    if len(secret) < MIN_SECRET_LENGTH:
+        raise ValueError(f"expected at least {MIN_SECRET_LENGTH} characters")
+    return secret
 
 
 class EnvironmentSettings(BaseSettings):
@@ -21,8 +29,8 @@ class DatabaseSettings(EnvironmentSettings):
 class Settings(DatabaseSettings):
     """Settings of the API and the worker."""
 
-    jwt_secret: Annotated[SecretStr, Field(min_length=32)]
-    public_base_url: Annotated[str, Field(pattern=r"^https?://")] = "http://localhost:8000"
+    jwt_secret: Annotated[SecretStr, AfterValidator(validate_secret_length)]
+    public_base_url: Annotated[str, Field(pattern=r"^https?://\S+$")] | None = None
     imprint_name: str | None = None
     imprint_address: str | None = None
     imprint_email: str | None = None

@@ -18,7 +18,7 @@ from trachtblick.core.clock import LOCAL_TIME_ZONE, Clock
 from trachtblick.core.database import open_session
 from trachtblick.core.settings import Settings
 from trachtblick.delivery.devices import expire_pushes
-from trachtblick.delivery.digests import DigestEntry, build_mail, build_push
+from trachtblick.delivery.digests import MAX_PUSH_ENTRY_COUNT, DigestEntry, build_mail, build_push
 from trachtblick.delivery.push_gateway import PushError, PushGateway
 from trachtblick.delivery.unsubscribe import create_unsubscribe_url
 from trachtblick.mail.outbox import enqueue_mail
@@ -75,7 +75,7 @@ def _load_entries(session: Session, users: Sequence[User]) -> dict[UUID, list[Di
     entries = defaultdict(list)
     for notification, user_id, apiary_name in rows:
         text = format_notification(notification, apiary_name, locales[user_id])
-        entries[user_id].append(DigestEntry(notification, text))
+        entries[user_id].append(DigestEntry(notification, apiary_name, text))
     return entries
 
 
@@ -120,6 +120,10 @@ def _send_push(
     for entry in entries:
         entry.notification.push_id = message.id
         entry.notification.push_status = status
+    # The push only counts these entries and refers to the inbox.
+    for entry in entries[MAX_PUSH_ENTRY_COUNT:]:
+        if Channel.INAPP not in entry.notification.channels:
+            entry.notification.channels = [*entry.notification.channels, Channel.INAPP]
 
 
 def _enqueue_digest_mail(

@@ -49,6 +49,8 @@ class Worker:
 
 def start_scheduler(worker: Worker) -> BackgroundScheduler:
     """Run each task now, which catches up after downtime, and from then on at its interval."""
+    if worker.settings.public_base_url is None:
+        logger.warning("PUBLIC_BASE_URL is not set, so alert mail has no unsubscribe link")
     scheduler = BackgroundScheduler(
         timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
     )

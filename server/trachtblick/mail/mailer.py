@@ -23,11 +23,11 @@ class Mail:
 
 
 class MailServerError(Exception):
-    """The server is unreachable or accepts no mail. The message contains no address."""
+    """The server is unreachable or refuses mail temporarily. The message contains no address."""
 
 
 class MailRejectedError(Exception):
-    """The server refused this mail but may accept others. The message contains no address."""
+    """The server refused this mail permanently. The message contains no address."""
 
 
 class Mailer(Protocol):

@@ -1,12 +1,13 @@
 """Mail is stored in the transaction that causes it, and the worker sends it."""
 
 import logging
+from collections.abc import Sequence
 from contextlib import closing
 from dataclasses import asdict
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, delete, select
 
 from trachtblick.accounts.models import User
 from trachtblick.core.clock import Clock
@@ -32,6 +33,19 @@ def enqueue_mail(
     )
     session.add(row)
     return row
+
+
+def cancel_bulk_mail(session: Session, user_id: UUID) -> Sequence[UUID]:
+    """Delete the user's bulk mail that still awaits an attempt, and return its ids."""
+    return session.scalars(
+        delete(OutboxMail)
+        .where(
+            col(OutboxMail.user_id) == user_id,
+            col(OutboxMail.is_bulk),
+            col(OutboxMail.next_attempt_at).is_not(None),
+        )
+        .returning(col(OutboxMail.id))
+    ).all()
 
 
 def send_pending_mail(session: Session, mailer: Mailer, clock: Clock) -> None:

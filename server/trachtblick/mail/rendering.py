@@ -18,9 +18,15 @@ TEMPLATES = Environment(
 
 
 @dataclass(frozen=True)
-class Section:
+class Row:
+    label: str
     text: str
-    heading: str | None = None
+
+
+@dataclass(frozen=True)
+class Section:
+    heading: str
+    rows: Sequence[Row]
 
 
 @dataclass(frozen=True)
@@ -32,16 +38,18 @@ class UnsubscribeLink:
 def render_mail(
     locale: Locale,
     subject: str,
-    sections: Sequence[Section],
     footer: str,
     *,
+    introduction: str | None = None,
     code: str | None = None,
+    sections: Sequence[Section] = (),
     unsubscribe_link: UnsubscribeLink | None = None,
 ) -> MailContent:
     """Lay out a mail. All arguments are plain text, which the HTML part escapes."""
     values = {
         "locale": locale,
         "subject": subject,
+        "introduction": introduction,
         "sections": sections,
         "footer": footer,
         "code": code,

@@ -10,7 +10,7 @@ from typing import Annotated
 from urllib.parse import unquote
 
 from email_validator import EmailNotValidError, validate_email
-from pydantic import AnyUrl, Field, NameEmail, UrlConstraints
+from pydantic import AfterValidator, AnyUrl, Field, NameEmail, UrlConstraints
 
 from trachtblick.core.settings import EnvironmentSettings
 from trachtblick.mail.mailer import Mail, MailRejectedError, MailServerError
@@ -22,10 +22,18 @@ TIMEOUT_SECONDS = 20
 HEADER_POLICY = SMTP_POLICY.clone(max_line_length=998)
 
 
+def validate_credentials(url: AnyUrl) -> AnyUrl:
+    """smtplib encodes the credentials as ASCII, so any other character fails every attempt."""
+    if not unquote(f"{url.username}:{url.password}").isascii():
+        raise ValueError("the user name and the password must be ASCII")
+    return url
+
+
 class MailSettings(EnvironmentSettings):
     smtp_url: Annotated[
         AnyUrl,
         UrlConstraints(allowed_schemes=list(DEFAULT_PORTS), host_required=True),
+        AfterValidator(validate_credentials),
         Field(repr=False),
     ]
     mail_from: NameEmail
@@ -42,8 +50,13 @@ class SmtpMailer:
             if self._connection is None:
                 self._connection = self._connect()
             self._connection.send_message(self._build_message(mail))
-        # The texts of these errors quote the recipient, so only the type is passed on.
-        except (smtplib.SMTPRecipientsRefused, smtplib.SMTPDataError, EmailNotValidError) as error:
+        # The texts of these errors quote the recipient, so they are not passed on.
+        except smtplib.SMTPRecipientsRefused as error:
+            [(reply_code, _)] = error.recipients.values()
+            raise _convert_refusal(error, reply_code) from None
+        except smtplib.SMTPDataError as error:
+            raise _convert_refusal(error, error.smtp_code) from None
+        except EmailNotValidError as error:
             raise MailRejectedError(type(error).__name__) from None
         except OSError as error:
             raise MailServerError(type(error).__name__) from None
@@ -86,3 +99,9 @@ class SmtpMailer:
         message.add_alternative(mail.content.html, subtype="html", cte="quoted-printable")
         message.policy = HEADER_POLICY
         return message
+
+
+def _convert_refusal(error: smtplib.SMTPException, reply_code: int) -> Exception:
+    """Only a 5xx reply is permanent. A server that is overloaded or full replies with 4xx."""
+    error_class = MailRejectedError if reply_code >= 500 else MailServerError
+    return error_class(f"{type(error).__name__} {reply_code}")
