@@ -25,7 +25,7 @@
 <h2 style="margin:24px 0 0;padding:8px 12px;background:#fdf0d2;border-radius:6px;color:#8a5300;font-size:17px">{{ section.heading }}</h2>
 {% endif %}
 {% for row in section.rows %}
-<p style="margin:12px 0 0{{ ';padding:12px 0 0;border-top:1px solid #e6e0d4' if not loop.first }}"><strong>{{ row.label }}</strong><br>{{ row.text }}</p>
+<p style="margin:12px 0 0{{ ';padding:12px 0 0;border-top:1px solid #e6e0d4' if not loop.first }}"><strong>{{ row.label }}</strong><br><span style="font-size:15px">{{ row.text }}</span></p>
 {% endfor %}
 {% endfor %}
 </td></tr>
