@@ -31,6 +31,21 @@ def test_get_alerts_lists_every_plant_of_each_apiary(client, session, user, head
     assert len(client.get("/alerts", headers=headers).json()) == 28
 
 
+def test_rule_ids_are_distinct(client, session, user, headers):
+    for _ in range(2):
+        create_apiary(session, user)
+
+    assert len({rule["id"] for rule in client.get("/alerts", headers=headers).json()}) == 28
+
+
+def test_enabling_a_rule_keeps_its_id(client, apiary, headers):
+    expected_ids = [rule["id"] for rule in client.get("/alerts", headers=headers).json()]
+
+    rules = client.put("/alerts", json=[build_update(apiary)], headers=headers).json()
+
+    assert [rule["id"] for rule in rules] == expected_ids
+
+
 def test_new_apiary_has_main_plants_on_default_channel(app, client, session):
     headers = create_auth_headers(app, create_user(session, default_channel="push"))
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date
-from uuid import UUID
+from uuid import uuid5
 
 import numpy as np
 import sqlalchemy
@@ -15,7 +15,7 @@ from trachtblick.apiaries.estimates import estimate_apiaries
 from trachtblick.apiaries.models import Apiary
 from trachtblick.apiaries.service import get_apiary
 from trachtblick.core.errors import ApiError
-from trachtblick.phenology.plants import PLANT_INDEXES, PLANTS, PlantId
+from trachtblick.phenology.plants import PLANT_INDEXES, PLANTS
 
 # Selects columns, because 280 ORM objects would cost more than the rest of the request.
 RULES_STATEMENT = (
@@ -35,28 +35,24 @@ RULES_STATEMENT = (
 def list_rules(session: Session, user: User) -> list[AlertRuleResponse]:
     """Return one rule per apiary and plant, in the order of the apiaries and of PLANTS."""
     rows = session.connection().execute(RULES_STATEMENT, {"user_id": user.id}).all()
-    rules: dict[tuple[UUID, PlantId], AlertRuleResponse] = {
-        (apiary_id, plant_id): {
-            "apiary_id": apiary_id,
-            "plant_id": plant_id,
-            "enabled": enabled,
-            "channels": channels,
-            "last_fired_season": season,
-        }
-        for apiary_id, plant_id, enabled, channels, season in rows
-    }
-    return [
-        rules.get((apiary_id, plant.id))
-        or AlertRuleResponse(
-            apiary_id=apiary_id,
-            plant_id=plant.id,
-            enabled=False,
-            channels=[user.default_channel],
-            last_fired_season=None,
-        )
-        for apiary_id in dict.fromkeys(apiary_id for apiary_id, _ in rules)
-        for plant in PLANTS
-    ]
+    stored_rules = {(apiary_id, plant_id): state for apiary_id, plant_id, *state in rows}
+    default_state = (False, [user.default_channel], None)
+    rules: list[AlertRuleResponse] = []
+    for apiary_id in dict.fromkeys(apiary_id for apiary_id, _ in stored_rules):
+        for plant in PLANTS:
+            enabled, channels, season = stored_rules.get((apiary_id, plant.id), default_state)
+            rules.append(
+                AlertRuleResponse(
+                    # Derived, because a disabled rule can have no row.
+                    id=uuid5(apiary_id, plant.id),
+                    apiary_id=apiary_id,
+                    plant_id=plant.id,
+                    enabled=enabled,
+                    channels=channels,
+                    last_fired_season=season,
+                )
+            )
+    return rules
 
 
 def create_default_rules(session: Session, apiary: Apiary, user: User, today: date) -> None:

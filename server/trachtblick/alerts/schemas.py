@@ -26,6 +26,7 @@ class AlertRuleUpdate(ApiModel):
 
 
 class AlertRuleResponse(ApiDict):
+    id: UUID
     apiary_id: UUID
     plant_id: PlantId
     enabled: bool
