@@ -740,6 +740,11 @@ export interface components {
         /** AlertRuleResponse */
         AlertRuleResponse: {
             /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
              * Apiaryid
              * Format: uuid
              */
