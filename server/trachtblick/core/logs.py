@@ -42,5 +42,7 @@ def create_logging_config() -> dict[str, Any]:
             "uvicorn.error": {"level": "INFO"},
             # Warns whenever a long task makes it skip an interval.
             "apscheduler": {"level": "ERROR"},
+            # Warns of each retry without naming the download.
+            "stamina": {"level": "ERROR"},
         },
     }
