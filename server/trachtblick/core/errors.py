@@ -55,3 +55,8 @@ def register_error_handlers(app: FastAPI) -> None:
         logger.error("Database operation failed: %s", type(error.orig).__name__)
         message = "The database is unavailable. Retry the request."
         return create_error_response(ApiError(503, "service_unavailable", message))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, _error: Exception) -> JSONResponse:
+        """Starlette raises the error again after the response, so that the server logs it."""
+        return create_error_response(ApiError(500, "server_error", "The request failed."))
