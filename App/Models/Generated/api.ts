@@ -849,6 +849,11 @@ export interface components {
              * Format: uuid
              */
             id: string;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
             /** Name */
             name: string;
             /** Lat */

@@ -50,6 +50,10 @@ def test_first_apiary_becomes_home_and_has_its_cells_gts(client, session, clock)
     assert (apiary["isHome"], apiary["cellId"], apiary["gts"]) == (True, "112_087", 330.0)
 
 
+def test_apiary_names_its_owner(client):
+    assert post_apiary(client).json()["userId"] == client.get("/account").json()["id"]
+
+
 def test_apiary_in_a_cell_without_data_has_no_values(client):
     apiary = post_apiary(client, elevationM=400).json()
 

@@ -75,6 +75,7 @@ def _build_responses(
     return [
         {
             "id": apiary.id,
+            "user_id": apiary.user_id,
             "name": apiary.name,
             "lat": apiary.lat,
             "lon": apiary.lon,

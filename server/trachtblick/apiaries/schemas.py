@@ -34,6 +34,7 @@ class ApiaryResponse(SiteOutlook):
     """An apiary with the outlook for its position."""
 
     id: UUID
+    user_id: UUID
     name: str
     lat: float
     lon: float
