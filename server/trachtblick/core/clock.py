@@ -18,6 +18,10 @@ class SystemClock:
         return datetime.now(LOCAL_TIME_ZONE)
 
 
+def get_local_date(timestamp: datetime) -> date:
+    """Return the calendar date of `timestamp` in Europe/Berlin."""
+    return timestamp.astimezone(LOCAL_TIME_ZONE).date()
+
+
 def get_today(clock: Clock) -> date:
-    """Return the current calendar date in Europe/Berlin."""
-    return clock.get_now().astimezone(LOCAL_TIME_ZONE).date()
+    return get_local_date(clock.get_now())

@@ -29,6 +29,11 @@ def open_session(engine: Engine) -> Session:
     return Session(engine, expire_on_commit=False)
 
 
+def acquire_transaction_lock(session: Session, name: str) -> None:
+    """Wait for the advisory lock `name` and hold it until the transaction of `session` ends."""
+    session.scalar(select(func.pg_advisory_xact_lock(func.hashtext(name))))
+
+
 @contextmanager
 def hold_advisory_lock(engine: Engine, name: str) -> Iterator[None]:
     """Wait for the lock `name` and hold it across transactions. A crash releases it."""

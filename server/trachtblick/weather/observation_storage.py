@@ -8,9 +8,10 @@ from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
-from sqlalchemy import delete, func, insert, inspect
+from sqlalchemy import delete, insert, inspect
 from sqlmodel import Session, col, select
 
+from trachtblick.core.database import acquire_transaction_lock
 from trachtblick.weather.models import StationSeason
 from trachtblick.weather.plausibility import check_means
 from trachtblick.weather.providers import FIRST_SEASON, Position, Quality, StationSeries
@@ -65,7 +66,7 @@ def store_observations(session: Session, station_series: Iterable[StationSeries]
             updates[series.network][_StationSeasonKey(season, series.station_id)].append(update)
 
     # A merge reads and rewrites whole rows, so concurrent writers would lose each other's days.
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(StationSeason.__tablename__))))
+    acquire_transaction_lock(session, str(StationSeason.__tablename__))
     changed_seasons: set[int] = set()
     for network, network_updates in updates.items():
         changed_seasons |= _store_network_updates(session, network, network_updates)

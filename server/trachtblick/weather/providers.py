@@ -10,6 +10,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 FIRST_SEASON = 2000
+FIRST_DATE = date(FIRST_SEASON, 1, 1)
 MINIMUM_ELEVATION_M = -500
 MAXIMUM_ELEVATION_M = 9000
 

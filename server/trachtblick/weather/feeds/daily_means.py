@@ -4,9 +4,8 @@ from datetime import date
 
 import numpy as np
 
-from trachtblick.weather.providers import FIRST_SEASON, Network, Position, Quality, StationSeries
+from trachtblick.weather.providers import FIRST_DATE, Network, Position, Quality, StationSeries
 
-FIRST_DATE = date(FIRST_SEASON, 1, 1)
 EPOCH_ORDINAL = date(1970, 1, 1).toordinal()
 
 # Degrees Celsius by date; NaN is a missing value.

@@ -9,10 +9,10 @@ from contextlib import suppress
 from datetime import date
 from statistics import fmean
 
-from trachtblick.weather.feeds.daily_means import FIRST_DATE, DailyMeans
+from trachtblick.weather.feeds.daily_means import DailyMeans
 from trachtblick.weather.feeds.formats import read_columns, read_zip_text
 from trachtblick.weather.plausibility import MAXIMUM_MEAN_C, MINIMUM_MEAN_C
-from trachtblick.weather.providers import Position
+from trachtblick.weather.providers import FIRST_DATE, Position
 
 DATA_MEMBER_PATTERN = "produkt_*"
 GEOGRAPHY_MEMBER_PATTERN = "Metadaten_Geographie_*.txt"
