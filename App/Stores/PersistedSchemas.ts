@@ -2,7 +2,6 @@
 import { z } from 'zod';
 
 import { LANGUAGES } from '../Localization';
-import { PLANTS } from '../Models/Plants';
 
 const anyObject = z.object({});
 
@@ -18,7 +17,6 @@ export const PERSISTED_SCHEMAS = {
     outlook: z
       .object({ days: z.array(z.object({ date: z.iso.date(), gts: z.instanceof(Array) })).min(1) })
       .nullable(),
-    bloomPlantId: z.enum(PLANTS.map(plant => plant.id)),
   }),
   seasons: z.object({ comparisonSeasons: z.array(z.int()).nullable() }),
   session: z.object({ user: z.object({ id: z.string() }).nullable() }),

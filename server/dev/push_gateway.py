@@ -12,16 +12,15 @@ from trachtblick.delivery.push_gateway import PushError, PushMessage
 
 @dataclass
 class InMemoryPushGateway:
-    """Records its calls. `send` raises `PushError` while `is_failing` is set."""
+    """Records the sent messages. `send` raises `PushError` while `is_failing` is set."""
 
     is_failing: bool = False
-    registrations: list[tuple[UUID, str, DevicePlatform]] = field(default_factory=list)
     sent: list[tuple[UUID, PushMessage]] = field(default_factory=list)
 
     def register(
         self, session: Session, user_id: UUID, token: str, platform: DevicePlatform, now: datetime
     ) -> None:
-        self.registrations.append((user_id, token, platform))
+        """Every user counts as registered."""
 
     def send(self, session: Session, user_id: UUID, message: PushMessage) -> None:
         if self.is_failing:

@@ -15,7 +15,7 @@ from dev.write_land_cells import COUNTRY_BY_ISO_NUMBER
 MAP_EXTENT = shapely.box(-6, 38, 29, 62)
 COVERED_TOLERANCE_DEGREES = 0.008
 NEIGHBOUR_TOLERANCE_DEGREES = 0.04
-MINIMUM_NEIGHBOUR_AREA_SQUARE_DEGREES = 0.01
+MIN_NEIGHBOUR_AREA_SQUARE_DEGREES = 0.01
 COORDINATE_DECIMALS = 3
 
 
@@ -35,7 +35,7 @@ def print_geography() -> None:
             # A polygon that crosses the antimeridian is a band around the globe in this format.
             parts = [part for part in shapely.get_parts(outline) if part.bounds[0] > -170]
             neighbours += [part.buffer(0).intersection(MAP_EXTENT) for part in parts]
-    neighbours = [part for part in neighbours if part.area > MINIMUM_NEIGHBOUR_AREA_SQUARE_DEGREES]
+    neighbours = [part for part in neighbours if part.area > MIN_NEIGHBOUR_AREA_SQUARE_DEGREES]
     covered = list(shapely.coverage_simplify(covered, COVERED_TOLERANCE_DEGREES))
     features = [
         create_feature("covered", covered),

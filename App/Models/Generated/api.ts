@@ -241,7 +241,7 @@ export interface paths {
         put?: never;
         /**
          * Verify Email
-         * @description Needs a token, so that a mailbox's owner cannot verify an account that a stranger made.
+         * @description Needs a token, so that a code cannot verify an account that someone else registered.
          */
         post: operations["verify_email"];
         delete?: never;

@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { UNTRACKED } from '../Api/Api';
 import type { StartListening } from '../CreateStore';
 import { selectIsSignedIn, sessionRestored, signedIn, userUpdated } from '../Session/SessionSlice';
 import { languageChanged } from '../Settings/SettingsSlice';
@@ -28,7 +29,7 @@ export function registerAccountListeners(startListening: StartListening): void {
     actionCreator: accountApi.internalActions.onFocus,
     effect: async (_, { dispatch, getState }) => {
       if (selectIsSignedIn(getState())) {
-        await dispatch(fetchAccount.initiate(undefined, { track: false }));
+        await dispatch(fetchAccount.initiate(undefined, UNTRACKED));
       }
     },
   });

@@ -1,5 +1,6 @@
 import { getErrorMessage } from '../../Helpers/ErrorMessages';
 import { i18n } from '../../Localization';
+import { UNTRACKED } from '../Api/Api';
 import type { AppThunk } from '../CreateStore';
 import {
   accessTokenRefreshed,
@@ -12,7 +13,6 @@ import { toastShown } from '../Toast/ToastSlice';
 import { accountApi } from './AccountApi';
 
 const { exportAccount, refreshToken, updateAccount } = accountApi.endpoints;
-const UNTRACKED = { track: false };
 
 /** Extends the session and fetches the user. After a failure the stored session stays in use. */
 export function refreshSession(): AppThunk<Promise<void>> {

@@ -2,7 +2,7 @@ import type { Language } from '../../Localization';
 import type { InboxPage } from '../../Models/Generated/api';
 import { api } from '../Api/Api';
 
-export const inboxApi = api.injectEndpoints({
+const inboxApi = api.injectEndpoints({
   endpoints: build => ({
     getInbox: build.infiniteQuery<InboxPage, Language, string | null>({
       infiniteQueryOptions: {

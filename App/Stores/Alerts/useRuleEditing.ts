@@ -4,6 +4,7 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { applyRuleUpdates } from '../../Helpers/AlertRules';
 import { getErrorMessage } from '../../Helpers/ErrorMessages';
 import type { AlertRuleUpdate } from '../../Models/Generated/api';
+import { UNTRACKED } from '../Api/Api';
 import type { AppThunk } from '../CreateStore';
 import { useAppDispatch } from '../Hooks';
 import { toastShown } from '../Toast/ToastSlice';
@@ -20,7 +21,7 @@ const sendRuleUpdates =
   (updates: AlertRuleUpdate[]): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     const { endpoints, util } = alertRulesApi;
-    const result = await dispatch(endpoints.updateAlertRules.initiate(updates, { track: false }));
+    const result = await dispatch(endpoints.updateAlertRules.initiate(updates, UNTRACKED));
     if (result.error) {
       dispatch(toastShown({ kind: 'error', message: getErrorMessage(result.error, 'alerts') }));
       return false;

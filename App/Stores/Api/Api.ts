@@ -51,6 +51,9 @@ const queryWithAxios: BaseQueryFn<ApiRequest, unknown, ApiError, object, Respons
   }
 };
 
+/** The `initiate` options of a mutation whose result no component reads. */
+export const UNTRACKED = { track: false };
+
 /** Each domain adds its endpoints with `api.injectEndpoints`. */
 export const api = createApi({
   baseQuery: queryWithAxios,

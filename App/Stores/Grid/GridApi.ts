@@ -19,7 +19,7 @@ export interface HistoryRange {
 
 const HISTORY_CACHE_SECONDS = 60;
 
-export const gridApi = api.injectEndpoints({
+const gridApi = api.injectEndpoints({
   endpoints: build => ({
     /** Revalidates the grid slice, which is persisted apart from the often-changing API cache. */
     refreshGridOutlook: build.query<{ today: IsoDate }, void>({

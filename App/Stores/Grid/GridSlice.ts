@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { GridOutlook, PlantId } from '../../Models/Generated/api';
+import type { GridOutlook } from '../../Models/Generated/api';
 
 interface GridState {
   /** The eight slider days, as compact arrays of about 170 kB in total. */
@@ -9,7 +9,6 @@ interface GridState {
   /** When the server last confirmed `outlook`, in milliseconds since the epoch. */
   checkedAt: number | null;
   isScaleFitted: boolean;
-  bloomPlantId: PlantId;
 }
 
 const initialState: GridState = {
@@ -17,7 +16,6 @@ const initialState: GridState = {
   etag: null,
   checkedAt: null,
   isScaleFitted: false,
-  bloomPlantId: 'cherry',
 };
 
 export const gridSlice = createSlice({
@@ -32,12 +30,8 @@ export const gridSlice = createSlice({
     scaleToggled(state) {
       state.isScaleFitted = !state.isScaleFitted;
     },
-    bloomPlantChosen(state, action: PayloadAction<PlantId>) {
-      state.bloomPlantId = action.payload;
-    },
   },
   selectors: {
-    selectBloomPlantId: state => state.bloomPlantId,
     selectGridCheckedAt: state => state.checkedAt,
     selectGridEtag: state => state.etag,
     selectGridOutlook: state => state.outlook,
@@ -45,12 +39,6 @@ export const gridSlice = createSlice({
   },
 });
 
-export const { bloomPlantChosen, gridCacheCleared, outlookReceived, scaleToggled } =
-  gridSlice.actions;
-export const {
-  selectBloomPlantId,
-  selectGridCheckedAt,
-  selectGridEtag,
-  selectGridOutlook,
-  selectIsScaleFitted,
-} = gridSlice.selectors;
+export const { gridCacheCleared, outlookReceived, scaleToggled } = gridSlice.actions;
+export const { selectGridCheckedAt, selectGridEtag, selectGridOutlook, selectIsScaleFitted } =
+  gridSlice.selectors;

@@ -1,9 +1,6 @@
 import type { DeviceRegistration, PendingPush } from '../../Models/Generated/api';
 import { api } from '../Api/Api';
 
-/** The options for every call, because no component reads the results. */
-export const UNTRACKED = { track: false };
-
 export const { endpoints: deviceEndpoints } = api.injectEndpoints({
   endpoints: build => ({
     registerDevice: build.mutation<void, { token: string } & DeviceRegistration>({

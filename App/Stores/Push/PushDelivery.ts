@@ -1,9 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 
 import type { LocalNotification, NotificationService } from '../../Services/DeviceServices';
+import { UNTRACKED } from '../Api/Api';
 import type { AppThunk } from '../CreateStore';
 import { selectIsDemo } from '../Session/SessionSlice';
-import { deviceEndpoints, UNTRACKED } from './DevicesApi';
+import { deviceEndpoints } from './DevicesApi';
 
 // Concurrent runs, and a run after a failed acknowledgement, fetch the same push again.
 const displaysByPushId = new Map<string, Promise<void>>();

@@ -71,7 +71,7 @@ def test_code_expires_after_1_hour(client, clock, code):
     assert reset_password(client, code).status_code == 422
 
 
-def test_short_password_does_not_use_up_the_code(client, code):
+def test_short_password_does_not_invalidate_the_code(client, code):
     reset_password(client, code, password="short")
 
     assert reset_password(client, code).status_code == 200

@@ -87,7 +87,7 @@ def test_successful_login_resets_the_limit(client):
     assert [log_in(client).status_code for _ in range(2)] == [200, 200]
 
 
-def test_password_reset_lifts_the_login_limit(client, receive_mails):
+def test_password_reset_clears_the_login_counters(client, receive_mails):
     register_account(client)
     receive_mails()
     fail_logins(client, 11)

@@ -87,7 +87,7 @@ def test_second_registration_keeps_the_password(client):
     assert log_in(client, password=NEW_PASSWORD).status_code == 401
 
 
-def test_second_registration_tells_the_mailbox_owner(client, receive_mails):
+def test_second_registration_notifies_the_address(client, receive_mails):
     register_account(client)
     receive_mails()
 

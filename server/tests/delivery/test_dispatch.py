@@ -2,8 +2,6 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from sqlalchemy import func
-from sqlmodel import select
 
 from dev.push_gateway import InMemoryPushGateway
 from tests.accounts.factories import create_user
@@ -12,6 +10,7 @@ from tests.alerts.locks import wait_for_blocked_backend
 from tests.apiaries.factories import create_apiary
 from tests.mail.fakes import InMemoryMailer
 from trachtblick.alerts.evaluation import ALERT_LOCK_NAME
+from trachtblick.core.database import acquire_transaction_lock
 from trachtblick.mail.outbox import send_pending_mail
 
 
@@ -165,7 +164,8 @@ def test_delivery_starts_at_0630_local_time(
     create_notification(session, apiary, channels=["push"])
     sent_counts = []
 
-    for clock.now in (delivery_time - timedelta(seconds=1), delivery_time):
+    for now in (delivery_time - timedelta(seconds=1), delivery_time):
+        clock.now = now
         run_dispatch()
         sent_counts.append(len(push_gateway.sent))
 
@@ -174,7 +174,7 @@ def test_delivery_starts_at_0630_local_time(
 
 def test_dispatch_waits_for_a_running_evaluation(session, apiary, push_gateway, run_dispatch):
     create_notification(session, apiary, plant_id="hazel", channels=["push"])
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(ALERT_LOCK_NAME))))
+    acquire_transaction_lock(session, ALERT_LOCK_NAME)
 
     with ThreadPoolExecutor() as executor, session:
         executor.submit(run_dispatch)
@@ -221,7 +221,8 @@ def test_mail_is_sent_once_after_smtp_outage(
 ):
     create_notification(session, apiary, channels=["email"])
 
-    for mailer.is_down in (True, True, False, False):
+    for is_down in (True, True, False, False):
+        mailer.is_down = is_down
         deliver_mail()
         clock.now += timedelta(days=2)
 

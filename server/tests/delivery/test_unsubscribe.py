@@ -24,7 +24,7 @@ def unsubscribe_url(session, apiary, clock, mailer, run_dispatch):
     return mailer.sent[0].content.headers["List-Unsubscribe"].strip("<>")
 
 
-def test_get_asks_and_changes_nothing(client, session, apiary, unsubscribe_url):
+def test_get_shows_the_form_without_unsubscribing(client, session, apiary, unsubscribe_url):
     rule = create_rule(session, apiary, channels=["email"])
 
     response = client.get(unsubscribe_url)

@@ -32,7 +32,7 @@ def worker(engine, settings, clock, providers, smtp_server):
     return Worker(engine, settings, clock, providers, mailer, QueuePushGateway())
 
 
-def deliver_everything(worker):
+def deliver_alerts_and_mail(worker):
     worker.deliver_alerts()
     worker.send_mail()
 
@@ -50,7 +50,7 @@ def test_worker_killed_during_dispatch_loses_and_duplicates_nothing(
 ):
     run_until_killed("deliver_alerts", "INSERT INTO outbox_mails")
 
-    deliver_everything(worker)
+    deliver_alerts_and_mail(worker)
 
     assert (count_pushes(session), len(smtp_server.messages)) == (3, 3)
 
@@ -61,7 +61,7 @@ def test_worker_killed_after_sending_repeats_that_mail_with_its_message_id(
     worker.deliver_alerts()
     run_until_killed("send_mail", "UPDATE outbox_mails")
 
-    deliver_everything(worker)
+    deliver_alerts_and_mail(worker)
 
     message_ids = list_message_ids(smtp_server)
     assert (len(message_ids), len(set(message_ids))) == (4, 3)
@@ -71,16 +71,16 @@ def test_two_workers_deliver_each_alert_once(worker, session, smtp_server):
     second_worker = replace(worker, mailer=SmtpMailer(MailSettings()))
 
     with ThreadPoolExecutor() as executor:
-        list(executor.map(deliver_everything, [worker, second_worker]))
+        list(executor.map(deliver_alerts_and_mail, [worker, second_worker]))
 
     assert (count_pushes(session), len(smtp_server.messages)) == (3, 3)
 
 
 def test_unreachable_smtp_server_delays_the_mail(worker, clock, smtp_server):
     unreachable_settings = MailSettings(smtp_url=f"smtp://127.0.0.1:{find_free_port()}")
-    deliver_everything(replace(worker, mailer=SmtpMailer(unreachable_settings)))
+    deliver_alerts_and_mail(replace(worker, mailer=SmtpMailer(unreachable_settings)))
     clock.now += timedelta(seconds=5)
 
-    deliver_everything(worker)
+    deliver_alerts_and_mail(worker)
 
     assert len(smtp_server.messages) == 3

@@ -49,7 +49,7 @@ def test_sent_row_keeps_no_content(session, mailer, clock, add_mail):
     assert (row.status, row.content) == ("sent", None)
 
 
-def test_account_mail_overtakes_bulk_mail(session, mailer, clock, add_mail):
+def test_account_mail_is_sent_before_bulk_mail(session, mailer, clock, add_mail):
     add_mail("Alert", is_bulk=True)
     clock.now += timedelta(seconds=1)
     add_mail("Code")

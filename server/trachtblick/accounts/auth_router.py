@@ -87,7 +87,7 @@ def verify_email(
     context: ContextDependency,
     now: NowDependency,
 ) -> UserResponse:
-    """Needs a token, so that a mailbox's owner cannot verify an account that a stranger made."""
+    """Needs a token, so that a code cannot verify an account that someone else registered."""
     if not user.email_verified:
         redeem_code(session, context.settings, user.id, CodePurpose.VERIFICATION, body.code, now)
         user.email_verified = True

@@ -13,7 +13,7 @@ from trachtblick.core.errors import ApiError
 from trachtblick.core.settings import Settings
 
 CODE_LENGTH = 8
-MAXIMUM_ATTEMPT_COUNT = 5
+MAX_ATTEMPT_COUNT = 5
 CODE_LIFETIMES = {
     CodePurpose.VERIFICATION: timedelta(hours=24),
     CodePurpose.PASSWORD_RESET: timedelta(hours=1),
@@ -55,7 +55,7 @@ def redeem_code(
 ) -> None:
     """Delete `code` in the caller's transaction, or commit a failed attempt and raise."""
     row = session.get(OneTimeCode, (user_id, purpose), with_for_update=True)
-    if row is None or row.expires_at <= now or row.failed_attempt_count >= MAXIMUM_ATTEMPT_COUNT:
+    if row is None or row.expires_at <= now or row.failed_attempt_count >= MAX_ATTEMPT_COUNT:
         raise InvalidCodeError
     code_hash = compute_digest(settings, purpose, str(user_id), code)
     if not secrets.compare_digest(row.code_hash, code_hash):

@@ -17,7 +17,7 @@ from trachtblick.core.settings import Settings
 @dataclass(frozen=True)
 class RateLimit:
     name: str
-    maximum_request_count: int
+    max_request_count: int
     window: timedelta
 
 
@@ -58,7 +58,7 @@ class RateLimiter:
             .returning(col(RateLimitCounter.request_count), col(RateLimitCounter.expires_at))
         ).one()
         self.session.commit()
-        if request_count > limit.maximum_request_count:
+        if request_count > limit.max_request_count:
             wait_seconds = ceil(expires_at.timestamp() - self.now.timestamp())
             message = f"Too many requests. Retry in {wait_seconds} seconds."
             raise ApiError(429, "rate_limited", message, {"Retry-After": str(wait_seconds)})

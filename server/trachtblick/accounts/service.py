@@ -21,7 +21,7 @@ def find_user(session: Session, email: str) -> User | None:
 def register_user(
     session: Session, settings: Settings, request: RegistrationRequest, now: datetime
 ) -> None:
-    """Create an account. An existing one stays unchanged, and only its mailbox is told."""
+    """Create an account. An existing one stays unchanged, and a mail notifies its address."""
     new_user = User(
         email=request.email,
         password_hash=hash_password(request.password),

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import datetime, time
 from uuid import UUID
 
-from sqlalchemy import Engine, func
+from sqlalchemy import Engine
 from sqlmodel import Session, col, select
 
 from trachtblick.accounts.models import Channel, User
@@ -15,7 +15,7 @@ from trachtblick.alerts.models import AlertKind, DeliveryStatus, Notification
 from trachtblick.alerts.texts import format_notification
 from trachtblick.apiaries.models import Apiary
 from trachtblick.core.clock import LOCAL_TIME_ZONE, Clock
-from trachtblick.core.database import open_session
+from trachtblick.core.database import acquire_transaction_lock, open_session
 from trachtblick.core.settings import Settings
 from trachtblick.delivery.devices import expire_pushes
 from trachtblick.delivery.digests import MAX_PUSH_ENTRY_COUNT, DigestEntry, build_mail, build_push
@@ -36,7 +36,7 @@ def dispatch_alerts(
     """
     while True:
         with open_session(engine) as session, session.begin():
-            session.exec(select(func.pg_advisory_xact_lock(func.hashtext(ALERT_LOCK_NAME))))
+            acquire_transaction_lock(session, ALERT_LOCK_NAME)
             now = clock.get_now()
             is_delivery_time = now.astimezone(LOCAL_TIME_ZONE).time() >= DELIVERY_TIME
             users = _lock_recipients(session) if is_delivery_time else []

@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import Column, DateTime, String
 from sqlmodel import Field, SQLModel
 
-from trachtblick.core.columns import create_enum_type
+from trachtblick.core.columns import SECRET_COLUMN_INFO, create_enum_type
 
 
 class DevicePlatform(StrEnum):
@@ -21,7 +21,7 @@ class Device(SQLModel, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     token: str = Field(
-        sa_column=Column(String, nullable=False, unique=True, info={"is_secret": True})
+        sa_column=Column(String, nullable=False, unique=True, info=SECRET_COLUMN_INFO)
     )
     platform: DevicePlatform = Field(
         sa_column=Column(create_enum_type(DevicePlatform), nullable=False)

@@ -31,7 +31,7 @@ logger = logging.getLogger(__name__)
 
 # Values arrive late or are corrected for this long, so a run in January covers December.
 REVISION_PERIOD = timedelta(days=31)
-# A few files of a network can be broken for good, which must not cause hourly retries.
+# A few files of a network can be permanently invalid, which must not cause hourly retries.
 MAX_FAILED_ARCHIVE_SHARE = 0.1
 
 
@@ -54,12 +54,14 @@ def run_daily_job(
         downloaded_feeds: set[str] = set()
         for provider in providers.observations:
             if provider.network in due_feeds:
-                open_seasons = _get_open_seasons(session, provider.network, update_times, today)
+                incomplete_seasons = _load_incomplete_seasons(
+                    session, provider.network, update_times, today
+                )
                 with _isolate_failure(session, provider.network):
                     store_observations(session, provider.fetch_recent_series(today))
                     session.commit()
-                    seasons.update(open_seasons)
-                    _import_missing_archives(session, provider, open_seasons, today)
+                    seasons.update(incomplete_seasons)
+                    _import_missing_archives(session, provider, incomplete_seasons, today)
                     downloaded_feeds.add(provider.network)
         if FORECAST_FEED in due_feeds:
             with _isolate_failure(session, FORECAST_FEED):
@@ -98,7 +100,7 @@ def _load_last_observed_dates(session: Session) -> dict[str, date | None]:
     return {network: dates[country] for country, network in NETWORK_BY_COUNTRY.items()}
 
 
-def _get_open_seasons(
+def _load_incomplete_seasons(
     session: Session, network: str, update_times: dict[str, datetime], today: date
 ) -> range:
     """Return the seasons that may have gained values since the network was last up to date."""

@@ -44,7 +44,7 @@ def import_station_directory(
 
 
 def _reject_future_days(path: Path, station_series: list[StationSeries], clock: Clock) -> None:
-    """An imported value outranks the feeds' values, so a mistyped year would mask a real day."""
+    """An import has precedence over the feeds, so a future date would block the real value."""
     today = np.datetime64(get_today(clock))
     for series in station_series:
         if series.dates.max() >= today:
