@@ -6,6 +6,9 @@ from fastapi.testclient import TestClient
 from dev.clock import FixedClock
 from dev.databases import create_temporary_database
 from dev.language_model import CannedLanguageModel
+from tests.accounts.factories import create_auth_headers, create_user
+from tests.apiaries.factories import create_apiary
+from tests.mail.fakes import InMemoryMailer
 from trachtblick.api import create_app
 from trachtblick.core.clock import LOCAL_TIME_ZONE
 from trachtblick.core.database import create_database_engine, open_session
@@ -62,3 +65,23 @@ def app(settings, clock):
 def client(app):
     with TestClient(app) as client:
         yield client
+
+
+@pytest.fixture
+def user(session):
+    return create_user(session, email_verified=True)
+
+
+@pytest.fixture
+def headers(app, user):
+    return create_auth_headers(app, user)
+
+
+@pytest.fixture
+def apiary(session, user):
+    return create_apiary(session, user)
+
+
+@pytest.fixture
+def mailer():
+    return InMemoryMailer()

@@ -39,7 +39,7 @@ from trachtblick.weather.station_files import StationFileError
 
 # The app's event streams never end by themselves.
 SHUTDOWN_TIMEOUT_SECONDS = 10
-# With uvicorn's 5 s, a busy machine kills new processes while they import their modules.
+# Under load, uvicorn's default of 5 s expires while a new process still imports its modules.
 WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
 cli = typer.Typer(
@@ -70,8 +70,9 @@ def serve_api(
     ] = "127.0.0.1",
 ) -> None:
     """Serve the API."""
-    # Fails once here on a bad setting, instead of in every process.
-    Settings(), AssistantSettings()
+    # Validates the settings once, so that an error is not repeated by every process.
+    Settings()
+    AssistantSettings()
     connect_to_migrated_database().dispose()
     uvicorn.run(
         "trachtblick.cli:create_production_app",
@@ -115,14 +116,22 @@ def backfill_seasons(
     if not from_season <= to_season <= current_season:
         raise typer.BadParameter(f"expected --from-season <= --to-season <= {current_season}")
     engine = connect_to_migrated_database()
-    with open_national_providers() as providers, open_session(engine) as session, Progress() as bar:
-        selected = [item for item in providers.observations if network in (None, item.network)]
+    with (
+        open_national_providers() as providers,
+        open_session(engine) as session,
+        Progress() as progress,
+    ):
+        observations = [
+            provider
+            for provider in providers.observations
+            if network is None or provider.network is network
+        ]
         incomplete_networks = run_backfill(
             session,
-            replace(providers, observations=selected),
+            replace(providers, observations=observations),
             range(from_season, to_season + 1),
             clock,
-            bar,
+            progress,
         )
     if incomplete_networks:
         sys.exit(f"Incomplete: {', '.join(incomplete_networks)}. Run the command again to resume.")

@@ -12,11 +12,11 @@ from tests.alerts.locks import wait_for_blocked_backend
 from tests.apiaries.factories import create_apiary
 from trachtblick.alerts.evaluation import BATCH_CELL_COUNT, evaluate_alerts
 from trachtblick.alerts.models import AlertRule
-from trachtblick.grid.cells import CELL_INDEXES, get_cell
+from trachtblick.grid.cells import CELL_IDS, CELL_INDEXES, get_cell
 
 # Enough cells for two batches.
 FIRST_CELL_INDEX = CELL_INDEXES["112_087"]
-CELL_IDS = list(CELL_INDEXES)[FIRST_CELL_INDEX : FIRST_CELL_INDEX + BATCH_CELL_COUNT + 5]
+TEST_CELL_IDS = CELL_IDS[FIRST_CELL_INDEX : FIRST_CELL_INDEX + BATCH_CELL_COUNT + 5]
 
 WORKER_SCRIPT = """
 import sys
@@ -31,8 +31,8 @@ evaluate_alerts(create_database_engine(sys.argv[1]), clock)
 
 @pytest.fixture
 def due_rules(session, clock, user):
-    publish_gts(session, clock, 133, cell_ids=CELL_IDS)
-    cells = [get_cell(cell_id) for cell_id in sorted(CELL_IDS)]
+    publish_gts(session, clock, 133, cell_ids=TEST_CELL_IDS)
+    cells = [get_cell(cell_id) for cell_id in TEST_CELL_IDS]
     return [
         create_rule(session, create_apiary(session, user, lat=cell.lat, lon=cell.lon))
         for cell in cells

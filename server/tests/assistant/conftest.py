@@ -1,24 +1,12 @@
 import pytest
 
-from tests.accounts.factories import create_auth_headers, create_user
-
-
-@pytest.fixture
-def user(session):
-    return create_user(session)
-
-
-@pytest.fixture
-def headers(app, user):
-    return create_auth_headers(app, user)
-
 
 @pytest.fixture
 def ask_question(client, headers):
-    def ask_question(question="Wann blüht der Raps?", headers=headers):
+    def post_question(question="Wann blüht der Raps?", headers=headers):
         return client.post("/assistant", json={"question": question}, headers=headers)
 
-    return ask_question
+    return post_question
 
 
 @pytest.fixture

@@ -2,7 +2,6 @@ from datetime import date, timedelta
 
 import pytest
 
-from tests.accounts.factories import create_auth_headers, create_user
 from tests.grid.factories import KASSEL_CELL_ID, publish_daily_means, publish_uniform_weather
 from tests.waiting import wait_until
 from trachtblick.grid.cells import CELL_INDEXES
@@ -12,8 +11,8 @@ KASSEL_INDEX = CELL_INDEXES[KASSEL_CELL_ID]
 
 
 @pytest.fixture
-def client(client, app, session):
-    client.headers.update(create_auth_headers(app, create_user(session)))
+def client(client, headers):
+    client.headers.update(headers)
     return client
 
 
@@ -87,7 +86,7 @@ def test_outlook_follows_a_new_publication(client, session, clock):
 
 
 @pytest.mark.usefixtures("weather")
-def test_outlook_turns_stale_on_the_next_day_without_a_publication(client, clock):
+def test_outlook_becomes_stale_on_the_next_day_without_a_publication(client, clock):
     get_outlook(client)
 
     clock.now += timedelta(days=1)

@@ -34,7 +34,7 @@ def test_batch_stops_during_an_outage():
     assert len(fetched_numbers) == 11
 
 
-def test_scattered_failures_do_not_stop_the_batch():
+def test_non_consecutive_failures_do_not_stop_the_batch():
     def fetch_even_file(number):
         if number % 2:
             raise UnavailableError("HTTP 500")

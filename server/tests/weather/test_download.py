@@ -29,11 +29,11 @@ def create_downloader(feed_server):
         Response(status_code=500),
         Response(status_code=429),
         Response(b""),
-        Response(b"garbage"),
+        Response(b"malformed"),
         Response(b"4", headers={"Content-Length": "2"}),
         Response(b"42", headers={"Content-Encoding": "gzip"}),
     ],
-    ids=["500", "429", "empty", "garbage", "truncated", "invalid encoding"],
+    ids=["500", "429", "empty", "malformed", "truncated", "invalid encoding"],
 )
 def test_failed_download_is_retried(feed_server, create_downloader, failure):
     feed_server.routes["/file"] = respond_with(failure, b"42")
@@ -65,14 +65,14 @@ def test_refused_connection_is_reported_as_unavailable():
         downloader.fetch_file("file", int)
 
 
-def test_hanging_service_times_out(feed_server, create_downloader):
-    test_finished = Event()
-    feed_server.routes["/file"] = lambda request: test_finished.wait(10) and Response(b"42")
+def test_unresponsive_service_times_out(feed_server, create_downloader):
+    release_event = Event()
+    feed_server.routes["/file"] = lambda request: release_event.wait(10) and Response(b"42")
 
     with pytest.raises(UnavailableError, match="Timeout"):
         create_downloader(idle_timeout_seconds=0.05).fetch_file("file", int)
 
-    test_finished.set()
+    release_event.set()
 
 
 def test_slow_transfer_times_out(feed_server, create_downloader):
@@ -114,7 +114,7 @@ def test_oversized_body_is_refused_without_retry(feed_server, create_downloader,
     feed_server.routes["/file"] = respond_with(response)
 
     with pytest.raises(ProviderError, match="exceeds 1,000 bytes"):
-        create_downloader(maximum_bytes=1000).fetch_file("file", len)
+        create_downloader(max_bytes=1000).fetch_file("file", len)
 
     assert len(feed_server.requests) == 1
 
@@ -131,7 +131,7 @@ def test_retry_waits_for_the_rate_limit_reset(feed_server, create_downloader, mo
     assert delays_seconds == [30]
 
 
-def test_distant_rate_limit_reset_is_not_awaited(feed_server, create_downloader):
+def test_rate_limit_reset_beyond_60_seconds_is_not_awaited(feed_server, create_downloader):
     rate_limited = Response(status_code=429, headers={"ratelimit-reset": "3000"})
     feed_server.routes["/file"] = respond_with(rate_limited, b"42")
 

@@ -111,7 +111,7 @@ def test_recent_series_omit_missing_values_and_days_after_yesterday(feed_server,
 @pytest.mark.parametrize(
     "failure",
     [b"", build_daily_zip({APRIL_15: 9})[:-40], b"<html>\n", Response(status_code=500)],
-    ids=["empty", "truncated", "garbage", "500"],
+    ids=["empty", "truncated", "malformed", "500"],
 )
 def test_bad_file_is_retried_and_skipped_and_stored_values_remain(
     feed_server, provider, session, failure

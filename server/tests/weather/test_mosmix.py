@@ -46,7 +46,7 @@ def test_run_issued_at_23_utc_starts_with_a_complete_day(fetch_run):
 
 
 @pytest.mark.parametrize("value_c", [None, 500], ids=["missing", "implausible"])
-def test_day_with_a_bad_hour_has_no_mean(fetch_run, value_c):
+def test_day_with_an_invalid_hour_has_no_mean(fetch_run, value_c):
     run = fetch_run(build_placemark("A1", [5] * 30 + [value_c] + [5] * 41))
 
     assert_allclose(run.stations[0].means_c, [5, nan, 5, nan])

@@ -119,7 +119,7 @@ def test_extreme_value_does_not_crash_the_station_file_reader(tmp_path_factory, 
 
 @SEEDED
 @given(DAILY_MEANS)
-def test_dwd_means_survive_a_round_trip(means_c):
+def test_dwd_means_are_unchanged_by_a_round_trip(means_c):
     assert dwd_parser.parse_daily_zip(dwd.build_daily_zip(means_c, {DAY: KASSEL})) == {
         KASSEL: means_c
     }
@@ -136,7 +136,7 @@ def test_truncated_swiss_file_never_gives_a_wrong_value(means_c, byte_count):
 
 @SEEDED
 @given(DAILY_MEANS)
-def test_geosphere_means_survive_a_round_trip(means_c):
+def test_geosphere_means_are_unchanged_by_a_round_trip(means_c):
     values = geosphere_parser.parse_daily_csv(build_geosphere_csv(means_c))[1]
 
     assert {day: value.mean_c for day, value in values.items()} == means_c

@@ -44,7 +44,7 @@ LOCK_SITES = text("""
 """)
 
 # Per kind, the flat [site, plant] indexes of the enabled rules that can still fire this season.
-SELECT_OPEN_RULES = text("""
+SELECT_UNFIRED_RULES = text("""
     SELECT
         array_agg(index) FILTER (
             WHERE greatest(last_forecast_season, last_fired_season, 0) < :season
@@ -121,11 +121,11 @@ def _split_cells(session: Session) -> Iterator[list[str]]:
 def _evaluate_sites(session: Session, sites: Sequence[Site], clock: Clock) -> int:
     today = get_today(clock)
     estimates = estimate_apiaries(session, sites, today)
-    open_masks = _load_open_masks(session, sites, today.year)
+    unfired_masks = _load_unfired_masks(session, sites, today.year)
     notification_count = 0
     has_alert = np.zeros(len(sites), dtype=bool)
     for kind, is_condition_met in evaluate_conditions(estimates, today).items():
-        is_due = is_condition_met & open_masks[kind]
+        is_due = is_condition_met & unfired_masks[kind]
         if is_due.any():
             alerts = _build_alert_rows(sites, estimates, is_due)
             notification_count += _fire_alerts(session, kind, alerts, today.year, clock.get_now())
@@ -135,7 +135,7 @@ def _evaluate_sites(session: Session, sites: Sequence[Site], clock: Clock) -> in
     return notification_count
 
 
-def _load_open_masks(
+def _load_unfired_masks(
     session: Session, sites: Sequence[Site], season: int
 ) -> dict[AlertKind, NDArray[np.bool_]]:
     """Return, per kind, a [site, plant] mask that is true where an alert can still fire."""
@@ -145,7 +145,7 @@ def _load_open_masks(
         "plant_count": len(PLANTS),
         "season": season,
     }
-    flat_indexes = session.connection().execute(SELECT_OPEN_RULES, parameters).mappings().one()
+    flat_indexes = session.connection().execute(SELECT_UNFIRED_RULES, parameters).mappings().one()
     masks = {kind: np.zeros((len(sites), len(PLANTS)), dtype=bool) for kind in AlertKind}
     for kind, mask in masks.items():
         mask.put(flat_indexes[kind] or [], True)

@@ -127,7 +127,7 @@ def _load_rules(session: Session, apiaries: Sequence[Apiary]) -> Sequence[AlertR
 def _skip_passed_alerts(
     session: Session, apiaries: Sequence[Apiary], rules: Sequence[AlertRule], today: date
 ) -> None:
-    """Close this season's alerts of `rules` whose threshold or bloom start is in the past."""
+    """Mark the alerts of `rules` as fired this season if their date is in the past."""
     estimates = estimate_apiaries(session, apiaries, today)
     has_bloom_started = estimates.expected_dates < np.datetime64(today)
     apiary_indexes = {apiary.id: index for index, apiary in enumerate(apiaries)}

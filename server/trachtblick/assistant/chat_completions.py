@@ -83,7 +83,7 @@ class ChatCompletionsModel:
             ],
         }
         try:
-            # The timeouts of httpx apply per read, so they would not end a trickling response.
+            # The timeouts of httpx apply per read, so they do not limit the total duration.
             async with asyncio.timeout(self._timeout_seconds):
                 response_body = await self._post_completion(request_body)
             completion = Completion.model_validate_json(response_body)

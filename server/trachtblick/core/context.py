@@ -36,7 +36,7 @@ class AppContext:
     async def acquire_session(self) -> AsyncIterator[Session]:
         """Wait on the event loop for a free connection.
 
-        Waiting in the thread pool instead would starve the requests that hold the connections.
+        Waiting in the thread pool instead would leave no thread for requests with a connection.
         """
         async with self._session_limiter:
             session = open_session(self.engine)

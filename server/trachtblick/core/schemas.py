@@ -24,7 +24,7 @@ class ApiModel(BaseModel):
 
 @with_config(ApiModel.model_config)
 class ApiDict(TypedDict):
-    """An `ApiModel` that costs nothing to construct, for bodies with hundreds of objects."""
+    """An `ApiModel` without validation on construction, for bodies with hundreds of objects."""
 
 
 class ErrorResponse(ApiModel):

@@ -101,7 +101,7 @@ def _compute_site_curves(weather: CellWeather, sites: Sites, cell_curves: FloatA
 def _complete_curves(
     series: CellSeries, cell_indexes: IntArray, curves: FloatArray, normal_curves: FloatArray
 ) -> FloatArray:
-    """Extend `curves`, except in cells without current data, where that would be a guess."""
+    """Extend `curves`, except in cells without a current GTS."""
     has_data = ~np.isnan(series.current_gts[cell_indexes])
     return np.where(has_data[:, None], extend_with_normal(curves, normal_curves), curves)
 

@@ -14,7 +14,7 @@ from trachtblick.phenology.plants import PLANTS, PlantId
 from trachtblick.phenology.schemas import ForecastDay, PlantOutlook, SiteOutlook
 from trachtblick.phenology.sites import CellWeather, Sites
 
-# From this spread of the surrounding stations' elevations, a site's own one is worth several days.
+# From this spread of the stations' elevations, a site's elevation shifts its dates by several days.
 HILLY_ELEVATION_SPREAD_M = 100
 
 

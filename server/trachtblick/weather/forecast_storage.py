@@ -10,7 +10,7 @@ from sqlalchemy import delete, text
 from sqlmodel import Session, col, select
 
 from trachtblick.weather.models import StationForecastDay
-from trachtblick.weather.plausibility import check_means
+from trachtblick.weather.plausibility import find_plausible_means
 from trachtblick.weather.providers import ForecastRun
 
 # Past forecast days bridge an outage of an observation network.
@@ -67,14 +67,14 @@ def store_forecast(session: Session, run: ForecastRun) -> None:
     if not rows:
         return
     columns = map(list, zip(*rows, strict=True))
+    first_complete_date = run.first_date + timedelta(days=0 if run.is_first_day_complete else 1)
     connection = session.connection()
     connection.execute(
         UPSERT_STATEMENT,
         {
             **dict(zip(UPSERT_ARRAY_NAMES, columns, strict=True)),
             "issued_at": run.issued_at,
-            "first_complete_date": run.first_date
-            + timedelta(0 if run.is_first_day_complete else 1),
+            "first_complete_date": first_complete_date,
         },
     )
     oldest_date = run.first_date - RETENTION_PERIOD
@@ -106,7 +106,9 @@ def _iterate_rows(run: ForecastRun) -> Iterator[tuple[object, ...]]:
     """Yield the values of `UPSERT_ARRAY_NAMES` for each station and day with a mean."""
     for station in run.stations:
         dates = np.datetime64(run.first_date) + np.arange(len(station.means_c))
-        mask = check_means(f"forecast station {station.station_id}", dates, station.means_c)
+        mask = find_plausible_means(
+            f"forecast station {station.station_id}", dates, station.means_c
+        )
         position = station.position
         site = (float(position.lat), float(position.lon), float(position.elevation_m))
         for day, mean_c, night_minimum_c in zip(

@@ -13,7 +13,7 @@ from sqlmodel import Session, col, select
 
 from trachtblick.core.database import acquire_transaction_lock
 from trachtblick.weather.models import StationSeason
-from trachtblick.weather.plausibility import check_means
+from trachtblick.weather.plausibility import find_plausible_means
 from trachtblick.weather.providers import FIRST_SEASON, Position, Quality, StationSeries
 
 MEAN_DTYPE = "<i2"
@@ -100,7 +100,7 @@ def _count_days(season: int) -> int:
 
 def _split_by_season(series: StationSeries) -> Iterator[tuple[int, _Update]]:
     label = f"{series.network} station {series.station_id}"
-    is_plausible = check_means(label, series.dates, series.means_c)
+    is_plausible = find_plausible_means(label, series.dates, series.means_c)
     dates = np.concatenate([series.dates[is_plausible], series.withdrawn_dates])
     means = np.full(len(dates), WITHDRAWN_MEAN, np.int16)
     means[: is_plausible.sum()] = np.rint(series.means_c[is_plausible] * MEAN_UNITS_PER_DEGREE)

@@ -11,8 +11,8 @@ from numpy.typing import NDArray
 
 FIRST_SEASON = 2000
 FIRST_DATE = date(FIRST_SEASON, 1, 1)
-MINIMUM_ELEVATION_M = -500
-MAXIMUM_ELEVATION_M = 9000
+MIN_ELEVATION_M = -500
+MAX_ELEVATION_M = 9000
 
 
 class ProviderError(Exception):
@@ -46,10 +46,9 @@ class Position:
             raise ValueError(f"lat {self.lat} is outside -90 to 90")
         if not -180 <= self.lon <= 180:
             raise ValueError(f"lon {self.lon} is outside -180 to 180")
-        if not MINIMUM_ELEVATION_M <= self.elevation_m <= MAXIMUM_ELEVATION_M:
+        if not MIN_ELEVATION_M <= self.elevation_m <= MAX_ELEVATION_M:
             raise ValueError(
-                f"elevation_m {self.elevation_m} is outside "
-                f"{MINIMUM_ELEVATION_M} to {MAXIMUM_ELEVATION_M}"
+                f"elevation_m {self.elevation_m} is outside {MIN_ELEVATION_M} to {MAX_ELEVATION_M}"
             )
 
 

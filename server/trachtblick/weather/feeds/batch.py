@@ -11,7 +11,7 @@ from trachtblick.weather.feeds.download import UnavailableError
 from trachtblick.weather.providers import ProviderError
 
 CONCURRENT_DOWNLOAD_COUNT = 4
-MAXIMUM_CONSECUTIVE_FAILURE_COUNT = 8
+MAX_CONSECUTIVE_FAILURE_COUNT = 8
 
 Key = TypeVar("Key")
 Result = TypeVar("Result")
@@ -41,7 +41,7 @@ def fetch_all(fetch: Callable[[Key], Result], keys: Iterable[Key]) -> Iterator[R
             else:
                 consecutive_failure_count = 0
                 yield result
-            if consecutive_failure_count == MAXIMUM_CONSECUTIVE_FAILURE_COUNT:
+            if consecutive_failure_count == MAX_CONSECUTIVE_FAILURE_COUNT:
                 logger.error("Stopped after %d unavailable files", consecutive_failure_count)
                 return
             futures.extend(executor.submit(fetch, key) for key in islice(remaining_keys, 1))

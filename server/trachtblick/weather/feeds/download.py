@@ -16,7 +16,7 @@ from trachtblick.weather.providers import ProviderError
 
 ATTEMPT_COUNT = 3
 INITIAL_BACKOFF_SECONDS = 1
-MAXIMUM_RETRY_AFTER_SECONDS = 60
+MAX_RETRY_AFTER_SECONDS = 60
 USER_AGENT = "Trachtblick"
 
 Result = TypeVar("Result")
@@ -25,7 +25,7 @@ Result = TypeVar("Result")
 @dataclass(frozen=True)
 class DownloadLimits:
     # Applies to the body after HTTP content decoding.
-    maximum_bytes: int = 30_000_000
+    max_bytes: int = 30_000_000
     # Applies to connecting and to each read.
     idle_timeout_seconds: float = 30
     # Applies to one attempt, from connecting to the end of the body.
@@ -137,8 +137,8 @@ class Downloader:
         ):
             async for chunk in response.aiter_bytes():
                 content += chunk
-                if len(content) > self._limits.maximum_bytes:
-                    raise SizeLimitError(f"the body exceeds {self._limits.maximum_bytes:,} bytes")
+                if len(content) > self._limits.max_bytes:
+                    raise SizeLimitError(f"the body exceeds {self._limits.max_bytes:,} bytes")
         return response, bytes(content)
 
 
@@ -160,7 +160,7 @@ def _get_retry_after_seconds(response: httpx.Response) -> int | None:
 def _decide_retry(error: Exception) -> bool | float:
     """Return whether to retry with exponential backoff, or the delay that the service requested."""
     if isinstance(error, UnavailableError) and error.retry_after_seconds:
-        if error.retry_after_seconds > MAXIMUM_RETRY_AFTER_SECONDS:
+        if error.retry_after_seconds > MAX_RETRY_AFTER_SECONDS:
             return False
         return float(error.retry_after_seconds)
     return isinstance(error, UnavailableError | InvalidContentError)

@@ -46,7 +46,7 @@ class DwdProvider:
     def list_archive_ids(self, seasons: range, today: date) -> list[str]:
         names = self._list_file_names(HISTORICAL_DIRECTORY, HISTORICAL_NAME_PATTERN)
         matching_names = [name for name in names if set(_get_years(name)) & set(seasons)]
-        # Of two files of one station, the one that ends later is imported last and prevails.
+        # Of two files of one station, the later one is imported last and takes precedence.
         return sorted(matching_names, key=lambda name: _get_years(name).stop)
 
     def fetch_archives(self, archive_ids: Sequence[str]) -> Iterator[Archive]:

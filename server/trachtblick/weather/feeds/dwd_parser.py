@@ -11,7 +11,7 @@ from statistics import fmean
 
 from trachtblick.weather.feeds.daily_means import DailyMeans
 from trachtblick.weather.feeds.formats import read_columns, read_zip_text
-from trachtblick.weather.plausibility import MAXIMUM_MEAN_C, MINIMUM_MEAN_C
+from trachtblick.weather.plausibility import MAX_MEAN_C, MIN_MEAN_C
 from trachtblick.weather.providers import FIRST_DATE, Position
 
 DATA_MEMBER_PATTERN = "produkt_*"
@@ -20,7 +20,7 @@ MISSING_VALUE = -999
 STATION_ID_LENGTH = 5
 STATION_LIST_HEADER_LINE_COUNT = 2
 # DWD's own rule for a daily mean.
-MINIMUM_HOURLY_VALUE_COUNT = 21
+MIN_HOURLY_VALUE_COUNT = 21
 # An hourly value can lie outside the range of daily means.
 HOURLY_MARGIN_K = 10
 
@@ -84,9 +84,9 @@ def compute_provisional_mean(temperatures_c: dict[str, float], day: date) -> flo
     valid_values = [
         value
         for value in hourly_values
-        if MINIMUM_MEAN_C - HOURLY_MARGIN_K <= value <= MAXIMUM_MEAN_C + HOURLY_MARGIN_K
+        if MIN_MEAN_C - HOURLY_MARGIN_K <= value <= MAX_MEAN_C + HOURLY_MARGIN_K
     ]
-    return fmean(valid_values) if len(valid_values) >= MINIMUM_HOURLY_VALUE_COUNT else math.nan
+    return fmean(valid_values) if len(valid_values) >= MIN_HOURLY_VALUE_COUNT else math.nan
 
 
 def _parse_geography(text: str) -> tuple[list[date], list[Position]]:

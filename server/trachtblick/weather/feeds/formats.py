@@ -10,7 +10,7 @@ from fnmatch import fnmatchcase
 from typing import IO
 from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile
 
-MAXIMUM_MEMBER_BYTES = 50_000_000
+MAX_MEMBER_BYTES = 50_000_000
 # zipfile raises RuntimeError for an encrypted member or an unsupported version.
 ZIP_ERRORS = (BadZipFile, zlib.error, EOFError, RuntimeError, OverflowError)
 
@@ -20,7 +20,7 @@ class SizeLimitError(ValueError):
 
 
 @contextmanager
-def open_zip_member(content: bytes, name_pattern: str, maximum_bytes: int) -> Iterator[IO[bytes]]:
+def open_zip_member(content: bytes, name_pattern: str, max_bytes: int) -> Iterator[IO[bytes]]:
     """Open the first member whose name matches the shell pattern `name_pattern`."""
     try:
         with ZipFile(io.BytesIO(content)) as archive:
@@ -33,8 +33,8 @@ def open_zip_member(content: bytes, name_pattern: str, maximum_bytes: int) -> It
             # zipfile stops at the declared size, and bounds each read for these two methods.
             if member.compress_type not in (ZIP_STORED, ZIP_DEFLATED):
                 raise ValueError(f"unsupported compression method {member.compress_type}")
-            if member.file_size > maximum_bytes:
-                raise SizeLimitError(f"{name_pattern} decompresses to over {maximum_bytes:,} bytes")
+            if member.file_size > max_bytes:
+                raise SizeLimitError(f"{name_pattern} decompresses to over {max_bytes:,} bytes")
             with archive.open(member) as file:
                 yield file
     except ZIP_ERRORS as error:
@@ -42,8 +42,8 @@ def open_zip_member(content: bytes, name_pattern: str, maximum_bytes: int) -> It
 
 
 def read_zip_text(content: bytes, name_pattern: str) -> str:
-    with open_zip_member(content, name_pattern, MAXIMUM_MEMBER_BYTES) as file:
-        return file.read(MAXIMUM_MEMBER_BYTES).decode("latin-1")
+    with open_zip_member(content, name_pattern, MAX_MEMBER_BYTES) as file:
+        return file.read(MAX_MEMBER_BYTES).decode("latin-1")
 
 
 def read_columns(

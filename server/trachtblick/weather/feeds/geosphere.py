@@ -34,7 +34,7 @@ LIMITS = DownloadLimits(rates=(Rate(5, Duration.SECOND), Rate(240, Duration.HOUR
 DATASET_PATH = "station/historical/klima-v2-1d"
 METADATA_PATH = DATASET_PATH + "/metadata"
 UNKNOWN_STATION_STATUS_CODES = (HTTPStatus.BAD_REQUEST, HTTPStatus.FORBIDDEN)
-MAXIMUM_REJECTED_STATION_COUNT = 3
+MAX_REJECTED_STATION_COUNT = 3
 
 logger = logging.getLogger(__name__)
 
@@ -81,7 +81,7 @@ class GeosphereProvider:
             and station.last_date >= first_date
         ]
         values = self._fetch_values(station_ids, first_date, last_date)
-        # The dataset has no separate quality-controlled files: the latest download prevails.
+        # Without separate quality-controlled files, the latest download takes precedence.
         station_series = [
             create_series(self.network, str(station_id), position, Quality.RECENT, means, last_date)
             for station_id in station_ids
@@ -111,7 +111,7 @@ class GeosphereProvider:
                     continue
                 logger.warning("Skipped GeoSphere station %d: %s", group[0], error)
                 rejected_station_count += 1
-                if rejected_station_count > MAXIMUM_REJECTED_STATION_COUNT:
+                if rejected_station_count > MAX_REJECTED_STATION_COUNT:
                     raise
         return values
 

@@ -43,7 +43,6 @@ def parse_daily_csv(content: bytes, first_season: int = FIRST_SEASON) -> DailyMe
         # The format is `dd.mm.yyyy HH:MM`.
         year = int(timestamp[6:10])
         if year >= first_season:
-            means[date(year, int(timestamp[3:5]), int(timestamp[:2]))] = parse_temperature(
-                mean_text
-            )
+            day = date(year, int(timestamp[3:5]), int(timestamp[:2]))
+            means[day] = parse_temperature(mean_text)
     return means

@@ -10,14 +10,14 @@ from trachtblick.weather.feeds.mosmix_parser import HourlyRun, parse_kmz
 from trachtblick.weather.plausibility import is_in_region
 from trachtblick.weather.providers import ForecastRun, ProviderError, StationForecast
 
-LIMITS = DownloadLimits(maximum_bytes=150_000_000, total_timeout_seconds=600)
+LIMITS = DownloadLimits(max_bytes=150_000_000, total_timeout_seconds=600)
 LATEST_RUN_PATH = "MOSMIX_S/all_stations/kml/MOSMIX_S_LATEST_240.kmz"
 HOURS_PER_DAY = 24
 # A night runs from this UTC hour of the previous day to `NIGHT_LAST_HOUR`, inclusive.
 NIGHT_FIRST_HOUR = 18
 NIGHT_LAST_HOUR = 7
-MINIMUM_HOURLY_TEMPERATURE_C = -90
-MAXIMUM_HOURLY_TEMPERATURE_C = 60
+MIN_HOURLY_TEMPERATURE_C = -90
+MAX_HOURLY_TEMPERATURE_C = 60
 
 
 class MosmixProvider:
@@ -55,8 +55,8 @@ def _summarize_hours(
 
     The first day's mean is the exception: it uses the hours from `first_hour` on.
     """
-    is_plausible = (temperatures_c >= MINIMUM_HOURLY_TEMPERATURE_C) & (
-        temperatures_c <= MAXIMUM_HOURLY_TEMPERATURE_C
+    is_plausible = (temperatures_c >= MIN_HOURLY_TEMPERATURE_C) & (
+        temperatures_c <= MAX_HOURLY_TEMPERATURE_C
     )
     # Index [day, hour], where day 0 precedes the run and completes the shape of the first night.
     start_index = HOURS_PER_DAY + first_hour

@@ -12,8 +12,8 @@ from numpy.typing import NDArray
 from trachtblick.weather.feeds.formats import open_zip_member, parse_temperature
 from trachtblick.weather.providers import Position
 
-MAXIMUM_KML_BYTES = 1_500_000_000
-MAXIMUM_STEP_COUNT = 400
+MAX_KML_BYTES = 1_500_000_000
+MAX_STEP_COUNT = 400
 STEP_DURATION = timedelta(hours=1)
 ZERO_CELSIUS_K = 273.15
 MISSING_TOKEN = "-"
@@ -44,7 +44,7 @@ class HourlyRun:
 
 def parse_kmz(content: bytes) -> HourlyRun:
     """Return the 2 m temperatures of all stations, holding one placemark in memory at a time."""
-    with open_zip_member(content, "*.kml", MAXIMUM_KML_BYTES) as file:
+    with open_zip_member(content, "*.kml", MAX_KML_BYTES) as file:
         try:
             return _parse_kml(file)
         except etree.XMLSyntaxError as error:
@@ -75,8 +75,8 @@ def _parse_definition(definition: etree._Element) -> tuple[datetime, list[dateti
     issued_at = _parse_time(_get_text(definition, "dwd:IssueTime"))
     step_elements = definition.iterfind("dwd:ForecastTimeSteps/dwd:TimeStep", NAMESPACES)
     steps = [_parse_time(element.text or "") for element in step_elements]
-    if not 0 < len(steps) <= MAXIMUM_STEP_COUNT:
-        raise ValueError(f"expected 1 to {MAXIMUM_STEP_COUNT} time steps, found {len(steps)}")
+    if not 0 < len(steps) <= MAX_STEP_COUNT:
+        raise ValueError(f"expected 1 to {MAX_STEP_COUNT} time steps, found {len(steps)}")
     for number, step in enumerate(steps, start=1):
         if step - issued_at != number * STEP_DURATION:
             raise ValueError(f"time step {number} is {step}, not {number} h after {issued_at}")
