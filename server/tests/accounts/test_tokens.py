@@ -4,15 +4,10 @@ import jwt
 import pytest
 from fastapi.testclient import TestClient
 
-from tests.accounts.factories import create_auth_headers, create_user
+from tests.accounts.factories import create_user
 from tests.accounts.requests import get_auth_headers
 from tests.waiting import wait_until
 from trachtblick.accounts.dependencies import AuthenticatedUserId
-
-
-@pytest.fixture
-def headers(app, session):
-    return create_auth_headers(app, create_user(session))
 
 
 def add_cached_route(app):

@@ -1,7 +1,6 @@
 import pytest
 
-from tests.accounts.factories import create_auth_headers, create_user
-from tests.apiaries.factories import create_apiary
+from tests.accounts.factories import create_user
 from trachtblick.delivery.dispatch import dispatch_alerts
 from trachtblick.delivery.push_gateway import QueuePushGateway
 
@@ -9,16 +8,6 @@ from trachtblick.delivery.push_gateway import QueuePushGateway
 @pytest.fixture
 def user(session):
     return create_user(session, email="imker@example.org", email_verified=True)
-
-
-@pytest.fixture
-def apiary(session, user):
-    return create_apiary(session, user)
-
-
-@pytest.fixture
-def headers(app, user):
-    return create_auth_headers(app, user)
 
 
 @pytest.fixture

@@ -8,7 +8,6 @@ from tests.accounts.factories import create_user
 from tests.alerts.factories import create_notification
 from tests.alerts.locks import wait_for_blocked_backend
 from tests.apiaries.factories import create_apiary
-from tests.mail.fakes import InMemoryMailer
 from trachtblick.alerts.evaluation import ALERT_LOCK_NAME
 from trachtblick.core.database import acquire_transaction_lock
 from trachtblick.mail.outbox import send_pending_mail
@@ -17,11 +16,6 @@ from trachtblick.mail.outbox import send_pending_mail
 @pytest.fixture
 def push_gateway():
     return InMemoryPushGateway()
-
-
-@pytest.fixture
-def mailer():
-    return InMemoryMailer()
 
 
 @pytest.fixture

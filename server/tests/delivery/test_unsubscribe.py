@@ -5,14 +5,8 @@ from sqlmodel import select
 
 from tests.alerts.factories import create_notification, create_rule
 from tests.alerts.locks import wait_for_blocked_backend
-from tests.mail.fakes import InMemoryMailer
 from trachtblick.apiaries.models import Apiary
 from trachtblick.mail.outbox import send_pending_mail
-
-
-@pytest.fixture
-def mailer():
-    return InMemoryMailer()
 
 
 @pytest.fixture

@@ -7,18 +7,12 @@ from tests.alerts.factories import create_notification
 from tests.apiaries.factories import create_apiary
 from tests.database_outage import stop_database
 from tests.jobs.factories import load_last_dates
-from tests.mail.fakes import InMemoryMailer
 from tests.waiting import wait_until
 from trachtblick.accounts.models import Channel
 from trachtblick.delivery.push_gateway import QueuePushGateway
 from trachtblick.jobs.worker import Worker, start_scheduler
 from trachtblick.mail.mailer import MailContent
 from trachtblick.mail.outbox import enqueue_mail
-
-
-@pytest.fixture
-def mailer():
-    return InMemoryMailer()
 
 
 @pytest.fixture

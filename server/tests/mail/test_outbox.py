@@ -4,15 +4,9 @@ from datetime import timedelta
 import pytest
 
 from tests.accounts.factories import create_user
-from tests.mail.fakes import InMemoryMailer
 from trachtblick.core.database import open_session
 from trachtblick.mail.mailer import MailContent
 from trachtblick.mail.outbox import enqueue_mail, send_pending_mail
-
-
-@pytest.fixture
-def mailer():
-    return InMemoryMailer()
 
 
 @pytest.fixture
