@@ -48,7 +48,8 @@ def load_sites(
 ) -> Sites:
     """`cell_indexes` maps each cell id to its row in the weather that the sites will use."""
     site_indexes = {(apiary.id, apiary.cell_id): index for index, apiary in enumerate(apiaries)}
-    rows = session.exec(RECORDS_STATEMENT, params={"apiary_ids": [a.id for a in apiaries]})
+    apiary_ids = [apiary.id for apiary in apiaries]
+    rows = session.exec(RECORDS_STATEMENT, params={"apiary_ids": apiary_ids})
     return Sites(
         cell_indexes=np.array([cell_indexes[apiary.cell_id] for apiary in apiaries], dtype=int),
         elevations_m=np.array([apiary.elevation_m for apiary in apiaries], dtype=float),

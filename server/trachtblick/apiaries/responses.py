@@ -16,7 +16,7 @@ from trachtblick.apiaries.estimates import load_sites
 from trachtblick.apiaries.models import Apiary
 from trachtblick.apiaries.schemas import ApiaryResponse
 from trachtblick.apiaries.service import load_apiaries
-from trachtblick.core.clock import LOCAL_TIME_ZONE
+from trachtblick.core.clock import get_local_date
 from trachtblick.core.context import AppContext
 from trachtblick.core.dependencies import ContextDependency
 from trachtblick.grid.cells import CELL_INDEXES
@@ -65,7 +65,7 @@ class ApiaryResponseBuilder:
         self, session: Session, apiaries: Sequence[Apiary], now: datetime
     ) -> tuple[CellWeather, Sites]:
         sites = load_sites(session, apiaries, CELL_INDEXES)
-        today = now.astimezone(LOCAL_TIME_ZONE).date()
+        today = get_local_date(now)
         return self._weather_cache.load_weather(session, today, sites.cell_indexes), sites
 
 

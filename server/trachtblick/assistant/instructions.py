@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlmodel import Session, select
 
 from trachtblick.apiaries.models import Apiary
-from trachtblick.grid.schemas import to_optional_ints
+from trachtblick.grid.rounding import round_to_ints
 from trachtblick.grid.series import load_cell_series
 from trachtblick.phenology.plants import PLANTS
 
@@ -33,7 +33,7 @@ def load_home_gts(session: Session, user_id: UUID, today: date) -> int | None:
     if cell_id is None:
         return None
     series = load_cell_series(session, [cell_id], as_of=today, today=today)
-    return to_optional_ints(series.current_gts)[0]
+    return round_to_ints(series.current_gts)[0]
 
 
 def build_instructions(home_gts: int | None) -> str:

@@ -6,7 +6,8 @@ from pydantic_core import to_json
 
 from trachtblick.grid.arrays import FloatArray
 from trachtblick.grid.cells import CELLS
-from trachtblick.grid.schemas import GtsKind, ObservedThrough, to_optional_floats
+from trachtblick.grid.rounding import round_to_floats
+from trachtblick.grid.schemas import GtsKind, ObservedThrough
 
 # Within 700 m of the cell's centre. Each further decimal adds 8 kB to the compressed grid.
 CENTRE_DECIMALS = 2
@@ -25,6 +26,6 @@ CELLS_TEMPLATES = {
 def encode_grid(
     day: date, observed_through: ObservedThrough, gts: FloatArray, kind: GtsKind
 ) -> bytes:
-    gts_values = to_json(to_optional_floats(gts)).strip(b"[]").split(b",")
+    gts_values = to_json(round_to_floats(gts)).strip(b"[]").split(b",")
     cells = CELLS_TEMPLATES[kind] % tuple(gts_values)
     return GRID_TEMPLATE % (to_json(day), to_json(observed_through, by_alias=True), cells)

@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from datetime import date, datetime
 
-from sqlalchemy import delete, func, insert
+from sqlalchemy import delete, insert
 from sqlmodel import Session, col, select
 
-from trachtblick.core.clock import LOCAL_TIME_ZONE
+from trachtblick.core.clock import get_local_date
+from trachtblick.core.database import acquire_transaction_lock
 from trachtblick.core.events import publish_event
 from trachtblick.grid.cells import CELL_IDS
 from trachtblick.grid.forecast_grid import compute_forecast_grid, get_forecast_period
@@ -32,7 +33,7 @@ NATIONAL_NETWORKS = (WeatherSource.DWD, WeatherSource.GEOSPHERE, WeatherSource.M
 def publish_season(session: Session, season: int, now: datetime) -> None:
     """Replace the observed days of `season`. Call `publish_forecast` after the last season."""
     _begin_publication(session)
-    grid = _compute_stored_season(session, season, now.astimezone(LOCAL_TIME_ZONE).date())
+    grid = _compute_stored_season(session, season, get_local_date(now))
     session.exec(delete(CellSeason).where(col(CellSeason.season) == season))
     columns = {
         "observed_day_count": grid.observed_day_counts,
@@ -59,7 +60,7 @@ def publish_forecast(
 ) -> None:
     """Replace the forecast, store the current season's normal and record the publication."""
     _begin_publication(session)
-    today = now.astimezone(LOCAL_TIME_ZONE).date()
+    today = get_local_date(now)
     observed = _compute_stored_season(session, today.year, today)
     start_date, day_count = get_forecast_period(observed, today)
     forecasts = load_forecasts(session, start_date, day_count)
@@ -79,7 +80,7 @@ def publish_forecast(
 
 def _begin_publication(session: Session) -> None:
     """Wait for a concurrent publication, and queue the event that the commit sends."""
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(PUBLICATION_TOPIC))))
+    acquire_transaction_lock(session, PUBLICATION_TOPIC)
     publish_event(session, PUBLICATION_TOPIC)
 
 

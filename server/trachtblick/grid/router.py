@@ -1,5 +1,5 @@
 from datetime import date, timedelta
-from typing import Annotated, TypeVar
+from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Request, Response
 from fastapi.security import HTTPBearer
@@ -10,35 +10,22 @@ from trachtblick.core.context import get_app_context
 from trachtblick.core.dependencies import NowDependency, SessionDependency, TodayDependency
 from trachtblick.core.errors import ApiError
 from trachtblick.grid import service
-from trachtblick.grid.dependencies import CellIdDependency
+from trachtblick.grid.dependencies import CellIdDependency, check_range
 from trachtblick.grid.history import load_observed_season
 from trachtblick.grid.response_cache import get_cached_response
-from trachtblick.grid.schemas import (
-    Grid,
-    GridHistory,
-    GridOutlook,
-    NormalBand,
-    SeasonCurve,
-    to_optional_floats,
-)
+from trachtblick.grid.rounding import round_to_floats
+from trachtblick.grid.schemas import Grid, GridHistory, GridOutlook, NormalBand, SeasonCurve
 from trachtblick.grid.series import FORECAST_DAY_COUNT
-from trachtblick.weather.providers import FIRST_SEASON
+from trachtblick.weather.providers import FIRST_DATE, FIRST_SEASON
 
-FIRST_DATE = date(FIRST_SEASON, 1, 1)
 MAX_HISTORY_DAY_COUNT = 31
 MAX_HISTORY_STEP_DAYS = 31
 
 BEARER_SCHEME = HTTPBearer(auto_error=False)
 AUTHENTICATION = (Depends(provide_user_id),)
 
-Bound = TypeVar("Bound", int, date)
 
 router = APIRouter(tags=["grid"])
-
-
-def check_range(name: str, value: Bound, minimum: Bound, maximum: Bound) -> None:
-    if not minimum <= value <= maximum:
-        raise ApiError(422, "invalid_request", f"{name} must be from {minimum} to {maximum}.")
 
 
 def parse_date_parameter(request: Request, default: date) -> date:
@@ -105,7 +92,7 @@ def get_season_curve(
 ) -> SeasonCurve:
     """The observed GTS on each day of `year`; null for a missing or future day."""
     check_range("year", year, FIRST_SEASON, today.year)
-    return SeasonCurve(daily_gts=to_optional_floats(load_observed_season(session, cell_id, year)))
+    return SeasonCurve(daily_gts=round_to_floats(load_observed_season(session, cell_id, year)))
 
 
 @router.get("/cells/{cellId}/normal", dependencies=AUTHENTICATION)

@@ -49,7 +49,9 @@ def compute_season_grid(
     country_day_counts = count_observed_days(observations, previous_observations, season, today)
     # The border cells of a country without a network follow its neighbours' stations.
     default_day_count = max(country_day_counts.values(), default=0)
-    day_counts = np.array([country_day_counts.get(c.country, default_day_count) for c in CELLS])
+    day_counts = np.array(
+        [country_day_counts.get(cell.country, default_day_count) for cell in CELLS]
+    )
 
     observed_means = interpolate_means(observations)
     is_unobserved = np.arange(get_day_count(season)) >= day_counts[:, None]

@@ -11,6 +11,7 @@ from trachtblick.grid.freshness import load_freshness, load_observed_through
 from trachtblick.grid.grid_json import encode_grid
 from trachtblick.grid.history import load_day_maps
 from trachtblick.grid.normals import compute_normal_gts, load_previous_gts
+from trachtblick.grid.rounding import round_to_floats, round_to_ints
 from trachtblick.grid.schemas import (
     GridDay,
     GridHistory,
@@ -18,8 +19,6 @@ from trachtblick.grid.schemas import (
     GtsKind,
     NormalBand,
     ObservedThrough,
-    to_optional_floats,
-    to_optional_ints,
 )
 from trachtblick.grid.series import load_cell_series
 
@@ -43,7 +42,7 @@ def build_grid_outlook(session: Session, today: date, now: datetime) -> GridOutl
         is_stale=freshness.is_stale(now),
         attribution=freshness.attribution,
         days=[
-            GridDay(date=day, kind=_get_kind(day, today), gts=to_optional_ints(gts))
+            GridDay(date=day, kind=_get_kind(day, today), gts=round_to_ints(gts))
             for day, gts in zip(days, outlook_gts.T, strict=True)
         ],
     )
@@ -52,7 +51,7 @@ def build_grid_outlook(session: Session, today: date, now: datetime) -> GridOutl
 def build_grid_history(session: Session, days: Sequence[date]) -> GridHistory:
     return GridHistory(
         days=[
-            GridDay(date=day, kind=GtsKind.OBSERVED, gts=to_optional_ints(gts))
+            GridDay(date=day, kind=GtsKind.OBSERVED, gts=round_to_ints(gts))
             for day, gts in zip(days, load_day_maps(session, days), strict=True)
         ]
     )
@@ -64,9 +63,9 @@ def build_normal_band(session: Session, cell_id: str, season: int) -> NormalBand
     # After a season that ends early, the normal can leave the range of the remaining ones.
     mean_gts = compute_normal_gts(previous_gts).clip(minimum_gts, maximum_gts)
     return NormalBand(
-        minimum_gts=to_optional_floats(minimum_gts),
-        mean_gts=to_optional_floats(mean_gts),
-        maximum_gts=to_optional_floats(maximum_gts),
+        minimum_gts=round_to_floats(minimum_gts),
+        mean_gts=round_to_floats(mean_gts),
+        maximum_gts=round_to_floats(maximum_gts),
     )
 
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import numpy as np
 
-from trachtblick.grid.schemas import to_optional_ints
+from trachtblick.grid.rounding import round_to_ints
 from trachtblick.grid.seasons import get_day_index
 from trachtblick.grid.series import OUTLOOK_DAY_COUNT, CellSeries
 from trachtblick.phenology.curves import find_crossing_days
@@ -18,7 +18,7 @@ def build_bloom_layer(series: CellSeries, plant: Plant) -> BloomLayer:
     curves = compute_cell_curves(series, np.arange(len(series.cell_ids)))
     bloom_days = find_crossing_days(curves, np.array([[plant.bloom_gts]], dtype=float))
     days_until_bloom = bloom_days[:, 0] - get_day_index(series.as_of)
-    return BloomLayer(today=series.as_of, days_until_bloom=to_optional_ints(days_until_bloom))
+    return BloomLayer(today=series.as_of, days_until_bloom=round_to_ints(days_until_bloom))
 
 
 def build_normal_layer(series: CellSeries) -> NormalLayer:
@@ -29,7 +29,7 @@ def build_normal_layer(series: CellSeries) -> NormalLayer:
     )
     days_ahead = compute_days_ahead(series.gts, series.normal_gts, day_indexes, series.season)
     days = [
-        NormalLayerDay(date=series.as_of + timedelta(offset), days_ahead=to_optional_ints(values))
+        NormalLayerDay(date=series.as_of + timedelta(offset), days_ahead=round_to_ints(values))
         for offset, values in enumerate(days_ahead.T)
     ]
     return NormalLayer(today=series.as_of, days=days)

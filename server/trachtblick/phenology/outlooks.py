@@ -6,7 +6,7 @@ import numpy as np
 
 from trachtblick.grid.arrays import IntArray
 from trachtblick.grid.freshness import is_stale
-from trachtblick.grid.schemas import to_optional_floats, to_optional_ints
+from trachtblick.grid.rounding import round_to_floats, round_to_ints
 from trachtblick.grid.series import FORECAST_DAY_COUNT, CellSeries
 from trachtblick.phenology.estimation import SiteEstimates, estimate_sites
 from trachtblick.phenology.normal_comparison import compute_days_ahead
@@ -41,8 +41,8 @@ def build_site_outlooks(weather: CellWeather, sites: Sites, now: datetime) -> li
         }
         for cell_index, gts, site_days_ahead, forecast, plants in zip(
             cell_indexes.tolist(),
-            to_optional_floats(series.current_gts[cell_indexes]),
-            to_optional_ints(days_ahead[:, 0]),
+            round_to_floats(series.current_gts[cell_indexes]),
+            round_to_ints(days_ahead[:, 0]),
             _build_forecasts(series, cell_indexes),
             build_plant_outlooks(estimate_sites(weather, sites), series.as_of),
             strict=True,
@@ -96,8 +96,8 @@ def _build_forecasts(series: CellSeries, cell_indexes: IntArray) -> list[list[Fo
         {"date": day, "gts": gts, "minimum_temperature_c": minimum_c}
         for day, gts, minimum_c in zip(
             dates * len(cell_indexes),
-            to_optional_floats(series.outlook_gts[cell_indexes, 1:].ravel()),
-            to_optional_floats(series.outlook_minima[cell_indexes, 1:].ravel()),
+            round_to_floats(series.outlook_gts[cell_indexes, 1:].ravel()),
+            round_to_floats(series.outlook_minima[cell_indexes, 1:].ravel()),
             strict=True,
         )
     ]

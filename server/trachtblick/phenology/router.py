@@ -6,9 +6,8 @@ from fastapi import APIRouter, Depends, Query, Request, Response
 from trachtblick.accounts.dependencies import provide_user_id
 from trachtblick.core.dependencies import NowDependency, SessionDependency, TodayDependency
 from trachtblick.grid.cells import CELL_INDEXES
-from trachtblick.grid.dependencies import CellIdDependency
+from trachtblick.grid.dependencies import CellIdDependency, check_range
 from trachtblick.grid.response_cache import get_cached_response
-from trachtblick.grid.router import FIRST_DATE, check_range
 from trachtblick.phenology.estimation import estimate_sites
 from trachtblick.phenology.map_layers import build_bloom_layer, build_normal_layer
 from trachtblick.phenology.outlooks import build_plant_outlooks, build_site_outlooks
@@ -22,6 +21,7 @@ from trachtblick.phenology.schemas import (
 )
 from trachtblick.phenology.sites import create_single_site
 from trachtblick.phenology.weather_loading import WeatherCacheDependency, load_cell_weather
+from trachtblick.weather.providers import FIRST_DATE
 
 router = APIRouter(tags=["phenology"], dependencies=[Depends(provide_user_id)])
 
