@@ -17,7 +17,7 @@ export const STREETS_SOURCE_ID = 'streets';
 export const HATCH_IMAGE_NAME = 'hatch';
 /** The area that the bundled outline covers. The map cannot leave it. */
 export const MAP_EXTENT: MapBounds = {
-  southWest: { lat: 38, lon: -6 },
+  southWest: { lat: 28, lon: -6 },
   northEast: { lat: 62, lon: 29 },
 };
 

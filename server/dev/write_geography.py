@@ -12,7 +12,7 @@ from shapely.geometry import mapping, shape
 
 from dev.write_land_cells import COUNTRY_BY_ISO_NUMBER
 
-MAP_EXTENT = shapely.box(-6, 38, 29, 62)
+MAP_EXTENT = shapely.box(-6, 28, 29, 62)
 COVERED_TOLERANCE_DEGREES = 0.008
 NEIGHBOUR_TOLERANCE_DEGREES = 0.04
 MIN_NEIGHBOUR_AREA_SQUARE_DEGREES = 0.01
