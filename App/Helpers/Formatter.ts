@@ -23,7 +23,7 @@ const DATE_PATTERNS = {
   shortMonth: { de: 'LLL', en: 'LLL' },
 };
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 export interface Formatter {
   language: Language;
@@ -41,6 +41,21 @@ export interface Formatter {
   formatGts(gts: number | null): string;
 }
 
+function getMonthPart(date: IsoDate): 'early' | 'middle' | 'late' {
+  const dayOfMonth = parseISO(date).getDate();
+  if (dayOfMonth <= 10) {
+    return 'early';
+  }
+  return dayOfMonth <= 20 ? 'middle' : 'late';
+}
+
+function getRelativeDay(timestamp: number): 'today' | 'yesterday' | 'earlier' {
+  if (isToday(timestamp)) {
+    return 'today';
+  }
+  return isYesterday(timestamp) ? 'yesterday' : 'earlier';
+}
+
 function createFormatter(language: Language): Formatter {
   const t = i18n.getFixedT(language);
   const locale = DATE_LOCALES[language];
@@ -48,11 +63,13 @@ function createFormatter(language: Language): Formatter {
   const formatDate = (date: IsoDate, style: DateStyle = 'dayMonth'): string =>
     format(parseISO(date), DATE_PATTERNS[style][language], { locale });
   // Constructing a NumberFormat is a slow native call on Hermes.
-  const numberFormats: Intl.NumberFormat[] = [];
-  const formatNumber = (value: number, maximumFractionDigits = 0): string =>
-    (numberFormats[maximumFractionDigits] ??= new Intl.NumberFormat(language, {
+  const numberFormats: Record<number, Intl.NumberFormat> = {};
+  const formatNumber = (value: number, maximumFractionDigits = 0): string => {
+    numberFormats[maximumFractionDigits] ??= new Intl.NumberFormat(language, {
       maximumFractionDigits,
-    })).format(value);
+    });
+    return numberFormats[maximumFractionDigits].format(value);
+  };
 
   return {
     language,
@@ -67,13 +84,10 @@ function createFormatter(language: Language): Formatter {
         : `${formatDate(start, 'dayShortMonth')} – ${endText}`;
     },
     formatMonthPart(date) {
-      const dayOfMonth = parseISO(date).getDate();
-      const part = dayOfMonth <= 10 ? 'early' : dayOfMonth <= 20 ? 'middle' : 'late';
-      return t(`monthParts.${part}`, { month: formatDate(date, 'month') });
+      return t(`monthParts.${getMonthPart(date)}`, { month: formatDate(date, 'month') });
     },
     formatTimestamp(timestamp) {
-      const day = isToday(timestamp) ? 'today' : isYesterday(timestamp) ? 'yesterday' : 'earlier';
-      return t(`timestamps.${day}`, {
+      return t(`timestamps.${getRelativeDay(timestamp)}`, {
         date: format(timestamp, DATE_PATTERNS.dayMonth[language], { locale }),
         time: format(timestamp, 'HH:mm'),
       });

@@ -1,9 +1,7 @@
-import { formatISO } from 'date-fns/formatISO';
-
 import { i18n, type Language } from '../Localization';
 import { type ArticleId, FAQ_TOPIC_IDS } from '../Models/Knowledge';
 import { type Plant, PLANTS_BY_ID } from '../Models/Plants';
-import type { IsoDate } from './Dates';
+import { convertToIsoDate, type IsoDate } from './Dates';
 
 export interface Article {
   title: string;
@@ -33,7 +31,5 @@ export function getFaqTopics(language: Language): { title: string; entries: FaqE
 }
 
 export function getTypicalBloomDate({ typicalMonth, typicalDay }: Plant): IsoDate {
-  return formatISO(new Date(TYPICAL_YEAR, typicalMonth - 1, typicalDay), {
-    representation: 'date',
-  });
+  return convertToIsoDate(new Date(TYPICAL_YEAR, typicalMonth - 1, typicalDay));
 }

@@ -36,7 +36,7 @@ export interface NotificationService {
   subscribeToTaps(listener: (apiaryId: string | null) => void): Unsubscribe;
 }
 
-export type SecretName = 'accessToken' | 'deviceToken';
+type SecretName = 'accessToken' | 'deviceToken';
 
 export interface SecureStorage {
   read(name: SecretName): Promise<string | null>;

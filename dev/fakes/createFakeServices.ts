@@ -1,4 +1,5 @@
 import type {
+  DevicePosition,
   LocalNotification,
   PermissionStatus,
   SharedFile,
@@ -13,7 +14,7 @@ export interface FakeDevice {
   /** The answer to a permission prompt. */
   promptResult: PermissionStatus;
   /** `null` makes `getCurrentPosition` reject. */
-  position: { lat: number; lon: number; elevationM: number | null } | null;
+  position: DevicePosition | null;
   shownNotifications: LocalNotification[];
   sharedFiles: SharedFile[];
   widgetSnapshot: readonly WidgetEntry[];

@@ -124,7 +124,7 @@ function MapboxMap({
 }
 
 /** Returns null without `accessToken`: mounting a Mapbox view without one crashes on Android. */
-export function createMapboxMap(accessToken: string | null | undefined): MapViewComponent | null {
+export function createMapboxMap(accessToken: string | null): MapViewComponent | null {
   if (!accessToken) {
     return null;
   }

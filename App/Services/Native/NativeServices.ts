@@ -13,7 +13,7 @@ export function createNativeServices(): Services {
   const { apiBaseUrl, mapboxAccessToken } = readConfiguration();
   return {
     apiBaseUrl,
-    MapView: mapboxAccessToken === null ? null : createMapboxMap(mapboxAccessToken),
+    MapView: createMapboxMap(mapboxAccessToken),
     location,
     notifications: createNotifications(),
     secureStorage,

@@ -11,7 +11,7 @@ export interface Mail {
 }
 
 /** Returns the mail that MailDev has received for `recipient`, oldest first. */
-export async function listMail(stack: Stack, recipient: string): Promise<Mail[]> {
+async function listMail(stack: Stack, recipient: string): Promise<Mail[]> {
   const { data } = await createHttpClient(stack.mailUrl).get<Mail[]>('/api/email');
   return data.filter(mail => mail.to.some(({ address }) => address === recipient));
 }

@@ -8,7 +8,7 @@ function getMapElement(page: Page) {
 }
 
 /** Returns the position of `coordinates` on the page. */
-export async function getScreenPoint(page: Page, coordinates: Coordinates) {
+async function getScreenPoint(page: Page, coordinates: Coordinates) {
   await waitForMap(page);
   return getMapElement(page).evaluate((element: PreviewMapElement, { lat, lon }) => {
     const { x, y } = element.map!.project([lon, lat]);
@@ -17,7 +17,7 @@ export async function getScreenPoint(page: Page, coordinates: Coordinates) {
   }, coordinates);
 }
 
-export async function waitForMap(page: Page): Promise<void> {
+async function waitForMap(page: Page): Promise<void> {
   const isDrawn = () =>
     getMapElement(page).evaluate(({ map }: PreviewMapElement) =>
       Boolean(map?.getLayer('cells') && map.loaded()),

@@ -3,7 +3,7 @@ import { EMITTER_METHODS, startPhone } from './fakePhone';
 const FETCH_EVENT = { taskId: 'task-1', timeout: false };
 const TIMEOUT_EVENT = { taskId: 'task-1', timeout: true };
 
-function setUp() {
+function loadAdapter() {
   const native = {
     ...EMITTER_METHODS,
     configure: jest.fn().mockResolvedValue(2),
@@ -27,7 +27,7 @@ function setUp() {
 afterEach(() => jest.restoreAllMocks());
 
 test('schedules a task that survives termination and reboot', async () => {
-  const { adapter, native } = setUp();
+  const { adapter, native } = loadAdapter();
 
   await adapter.backgroundTasks.schedule(jest.fn());
 
@@ -39,7 +39,7 @@ test('schedules a task that survives termination and reboot', async () => {
 });
 
 test('finishes an event after its task has completed', async () => {
-  const { adapter, native, emitEvent } = setUp();
+  const { adapter, native, emitEvent } = loadAdapter();
   const steps: string[] = [];
   native.finish.mockImplementation(taskId => steps.push(`finish ${taskId}`));
   await adapter.backgroundTasks.schedule(async () => {
@@ -53,7 +53,7 @@ test('finishes an event after its task has completed', async () => {
 });
 
 test('finishes an event whose task fails', async () => {
-  const { adapter, native, emitEvent } = setUp();
+  const { adapter, native, emitEvent } = loadAdapter();
   await adapter.backgroundTasks.schedule(() => Promise.reject(new Error('offline')));
 
   await emitEvent(FETCH_EVENT);
@@ -62,7 +62,7 @@ test('finishes an event whose task fails', async () => {
 });
 
 test('finishes at once on a timeout', async () => {
-  const { adapter, native, emitEvent } = setUp();
+  const { adapter, native, emitEvent } = loadAdapter();
   await adapter.backgroundTasks.schedule(() => new Promise(() => {}));
   await emitEvent(FETCH_EVENT);
 
@@ -72,7 +72,7 @@ test('finishes at once on a timeout', async () => {
 });
 
 test('only warns when the user has turned background refresh off', async () => {
-  const { adapter, native, warn } = setUp();
+  const { adapter, native, warn } = loadAdapter();
   native.configure.mockRejectedValue(new Error('1'));
 
   await adapter.backgroundTasks.schedule(jest.fn());
@@ -84,7 +84,7 @@ test.each([
   ['event runs the task', FETCH_EVENT, 1],
   ['timeout skips the task', TIMEOUT_EVENT, 0],
 ])('a headless %s and finishes', async (_name, event, expectedRunCount) => {
-  const { adapter, native, startHeadless } = setUp();
+  const { adapter, native, startHeadless } = loadAdapter();
   const task = jest.fn();
   adapter.registerHeadlessTask(task);
 

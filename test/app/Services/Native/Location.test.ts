@@ -4,7 +4,7 @@ import { EMITTER_METHODS, startPhone } from './fakePhone';
 const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
 const FINE = 'android.permission.ACCESS_FINE_LOCATION';
 
-function setUp(platform: 'ios' | 'android') {
+function loadAdapter(platform: 'ios' | 'android') {
   const native = {
     ...EMITTER_METHODS,
     requestAuthorization: jest.fn(),
@@ -19,7 +19,7 @@ function setUp(platform: 'ios' | 'android') {
 
 describe('permission on iOS', () => {
   test('is read without showing the prompt', async () => {
-    const { location, native } = setUp('ios');
+    const { location, native } = loadAdapter('ios');
 
     expect(await location.getPermission()).toBe('undetermined');
     expect(native.requestAuthorization).not.toHaveBeenCalled();
@@ -31,7 +31,7 @@ describe('permission on iOS', () => {
     ['restricted', 'denied'],
     ['disabled', 'denied'],
   ])('a when-in-use request answered with %s is %s', async (answer, expected) => {
-    const { location, native } = setUp('ios');
+    const { location, native } = loadAdapter('ios');
     native.requestAuthorization.mockResolvedValue(answer);
 
     expect(await location.requestPermission()).toBe(expected);
@@ -39,7 +39,7 @@ describe('permission on iOS', () => {
   });
 
   test('follows the system settings after a denial', async () => {
-    const { location, native } = setUp('ios');
+    const { location, native } = loadAdapter('ios');
     native.requestAuthorization.mockResolvedValueOnce('denied').mockResolvedValue('granted');
     await location.requestPermission();
 
@@ -49,20 +49,20 @@ describe('permission on iOS', () => {
 
 describe('permission on Android', () => {
   test('is undetermined before the first prompt', async () => {
-    const { location } = setUp('android');
+    const { location } = loadAdapter('android');
 
     expect(await location.getPermission()).toBe('undetermined');
   });
 
   test('is granted when the system says so', async () => {
-    const { location, check } = setUp('android');
+    const { location, check } = loadAdapter('android');
     check.mockResolvedValue(true);
 
     expect(await location.getPermission()).toBe('granted');
   });
 
   test('accepts the approximate location', async () => {
-    const { location, requestMultiple } = setUp('android');
+    const { location, requestMultiple } = loadAdapter('android');
     requestMultiple.mockResolvedValue({ [COARSE]: 'granted', [FINE]: 'denied' });
 
     expect(await location.requestPermission()).toBe('granted');
@@ -70,7 +70,7 @@ describe('permission on Android', () => {
   });
 
   test.each(['denied', 'never_ask_again'])('stays denied after the answer %s', async answer => {
-    const { location, requestMultiple } = setUp('android');
+    const { location, requestMultiple } = loadAdapter('android');
     requestMultiple.mockResolvedValue({ [COARSE]: answer, [FINE]: answer });
     await location.requestPermission();
 
@@ -89,7 +89,7 @@ describe('getCurrentPosition', () => {
   ] as const)(
     'on %s, altitude %s with accuracy %s is elevation %s',
     async (platform, altitude, altitudeAccuracy, elevationM) => {
-      const { location, native } = setUp(platform);
+      const { location, native } = loadAdapter(platform);
       native.getCurrentPosition.mockImplementation((_options, onSuccess) =>
         onSuccess({ coords: { latitude: 51.3, longitude: 9.5, altitude, altitudeAccuracy } }),
       );
@@ -99,7 +99,7 @@ describe('getCurrentPosition', () => {
   );
 
   test('rejects when the library reports a timeout', async () => {
-    const { location, native } = setUp('android');
+    const { location, native } = loadAdapter('android');
     native.getCurrentPosition.mockImplementation((_options, _onSuccess, onError) =>
       onError({ code: 3, message: 'Location request timed out.' }),
     );

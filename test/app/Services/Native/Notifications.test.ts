@@ -11,7 +11,7 @@ const ALERT = { id: 'push-1', title: 'Kassel', body: 'Die Kirsche blüht bald', 
 const TAPPED_NOTIFICATION = { id: 'push-1', data: { apiaryId: 'a1' } };
 const PRESS_EVENT = { type: 1, detail: { notification: TAPPED_NOTIFICATION } };
 
-function setUp(platform: 'ios' | 'android', apiLevel = 36) {
+function loadAdapter(platform: 'ios' | 'android', apiLevel = 36) {
   const native = {
     ...EMITTER_METHODS,
     ANDROID_API_LEVEL: apiLevel,
@@ -44,14 +44,14 @@ describe('permission', () => {
     ['android', 32, DENIED, 'denied'],
     ['android', 33, AUTHORIZED, 'granted'],
   ] as const)('on %s %s, %j before a prompt is %s', async (platform, level, settings, expected) => {
-    const { notifications, native } = setUp(platform, level);
+    const { notifications, native } = loadAdapter(platform, level);
     native.getNotificationSettings.mockResolvedValue(settings);
 
     expect(await notifications.getPermission()).toBe(expected);
   });
 
   test('is denied after a declined Android prompt', async () => {
-    const { notifications, native } = setUp('android');
+    const { notifications, native } = loadAdapter('android');
     native.getNotificationSettings.mockResolvedValue(DENIED);
     native.requestPermission.mockResolvedValue(DENIED);
 
@@ -59,21 +59,21 @@ describe('permission', () => {
   });
 
   test('is granted after an accepted iOS prompt', async () => {
-    const { notifications, native } = setUp('ios');
+    const { notifications, native } = loadAdapter('ios');
     native.requestPermission.mockResolvedValue(AUTHORIZED);
 
     expect(await notifications.requestPermission()).toBe('granted');
   });
 
   test('is denied when the Android channel is blocked', async () => {
-    const { notifications, native } = setUp('android');
+    const { notifications, native } = loadAdapter('android');
     native.isChannelBlocked.mockResolvedValue(true);
 
     expect(await notifications.getPermission()).toBe('denied');
   });
 
   test('can be changed in the system settings', async () => {
-    const { notifications, Linking } = setUp('ios');
+    const { notifications, Linking } = loadAdapter('ios');
 
     await notifications.openSettings();
 
@@ -83,7 +83,7 @@ describe('permission', () => {
 
 describe('show', () => {
   test('uses the channel, the icon and a press action on Android', async () => {
-    const { notifications, native } = setUp('android');
+    const { notifications, native } = loadAdapter('android');
 
     await notifications.show(ALERT);
 
@@ -107,7 +107,7 @@ describe('show', () => {
     ['android', '&lt;b>Wald &amp; Feld<br>Raps'],
     ['ios', '<b>Wald & Feld\nRaps'],
   ] as const)('keeps markup in a text literal on %s', async (platform, expectedBody) => {
-    const { notifications, native } = setUp(platform);
+    const { notifications, native } = loadAdapter(platform);
 
     await notifications.show({ ...ALERT, body: '<b>Wald & Feld\nRaps', apiaryId: null });
 
@@ -115,7 +115,7 @@ describe('show', () => {
   });
 
   test('rejects when the system does not display the notification', async () => {
-    const { notifications, native } = setUp('ios');
+    const { notifications, native } = loadAdapter('ios');
     native.displayNotification.mockRejectedValue(new Error('Notifications are not allowed'));
 
     await expect(notifications.show(ALERT)).rejects.toThrow('not allowed');
@@ -124,7 +124,7 @@ describe('show', () => {
 
 describe('taps', () => {
   test.each([FOREGROUND_EVENT, BACKGROUND_EVENT])('%s reaches the listener', eventName => {
-    const { notifications, emit } = setUp('ios');
+    const { notifications, emit } = loadAdapter('ios');
     const listener = jest.fn();
     notifications.subscribeToTaps(listener);
 
@@ -134,7 +134,7 @@ describe('taps', () => {
   });
 
   test('a dismissal is not a tap', () => {
-    const { notifications, emit } = setUp('ios');
+    const { notifications, emit } = loadAdapter('ios');
     const listener = jest.fn();
     notifications.subscribeToTaps(listener);
 
@@ -144,7 +144,7 @@ describe('taps', () => {
   });
 
   test('a tap before the subscription is delivered with it', () => {
-    const { notifications, emit } = setUp('ios');
+    const { notifications, emit } = loadAdapter('ios');
     const listener = jest.fn();
     emit(FOREGROUND_EVENT, PRESS_EVENT);
 
@@ -154,7 +154,7 @@ describe('taps', () => {
   });
 
   test('the tap that launched the app is delivered once', async () => {
-    const { notifications, native, emit } = setUp('android');
+    const { notifications, native, emit } = loadAdapter('android');
     const listener = jest.fn();
     native.getInitialNotification.mockResolvedValue({ notification: TAPPED_NOTIFICATION });
 

@@ -1,7 +1,7 @@
 import type { SecureStorage } from '../../../../App/Services/DeviceServices';
 import { startPhone } from './fakePhone';
 
-function setUp() {
+function loadAdapter() {
   const native = {
     setGenericPasswordForOptions: jest.fn().mockResolvedValue({ service: 'accessToken' }),
     getGenericPasswordForOptions: jest.fn().mockResolvedValue(false),
@@ -14,7 +14,7 @@ function setUp() {
 }
 
 test('write stores a secret that is readable while the phone is locked', async () => {
-  const { storage, native } = setUp();
+  const { storage, native } = loadAdapter();
 
   await storage.write('accessToken', 'secret');
 
@@ -30,14 +30,14 @@ test('write stores a secret that is readable while the phone is locked', async (
 });
 
 test('write rejects when the keychain stores nothing', async () => {
-  const { storage, native } = setUp();
+  const { storage, native } = loadAdapter();
   native.setGenericPasswordForOptions.mockResolvedValue(false);
 
   await expect(storage.write('accessToken', 'secret')).rejects.toThrow('did not store');
 });
 
 test('read returns the secret of the named service', async () => {
-  const { storage, native } = setUp();
+  const { storage, native } = loadAdapter();
   native.getGenericPasswordForOptions.mockImplementation(async ({ service }) => ({
     password: `secret of ${service}`,
   }));
@@ -46,20 +46,20 @@ test('read returns the secret of the named service', async () => {
 });
 
 test('read returns null for a missing secret', async () => {
-  const { storage } = setUp();
+  const { storage } = loadAdapter();
 
   expect(await storage.read('accessToken')).toBeNull();
 });
 
 test('read rejects when the keychain is unavailable', async () => {
-  const { storage, native } = setUp();
+  const { storage, native } = loadAdapter();
   native.getGenericPasswordForOptions.mockRejectedValue(new Error('Interaction is not allowed.'));
 
   await expect(storage.read('accessToken')).rejects.toThrow('not allowed');
 });
 
 test('remove resets the named service only', async () => {
-  const { storage, native } = setUp();
+  const { storage, native } = loadAdapter();
 
   await storage.remove('deviceToken');
 

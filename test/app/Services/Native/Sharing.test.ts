@@ -3,7 +3,7 @@ import { startPhone } from './fakePhone';
 
 const FILE = { fileName: 'gts.csv', mimeType: 'text/csv', content: '\uFEFFBlüte' };
 
-function setUp(platform: 'ios' | 'android') {
+function loadAdapter(platform: 'ios' | 'android') {
   const native = {
     getConstants: () => ({}),
     isBase64File: async () => true,
@@ -16,7 +16,7 @@ function setUp(platform: 'ios' | 'android') {
 }
 
 test.each(['ios', 'android'] as const)('shares a named UTF-8 file on %s', async platform => {
-  const { sharing, native } = setUp(platform);
+  const { sharing, native } = loadAdapter(platform);
 
   await sharing.shareFile(FILE);
 
@@ -28,14 +28,14 @@ test.each(['ios', 'android'] as const)('shares a named UTF-8 file on %s', async 
 });
 
 test('resolves when the user cancels', async () => {
-  const { sharing, native } = setUp('ios');
+  const { sharing, native } = loadAdapter('ios');
   native.open.mockResolvedValue({ success: false, message: '' });
 
   await expect(sharing.shareFile(FILE)).resolves.toBeUndefined();
 });
 
 test('rejects when the share sheet fails', async () => {
-  const { sharing, native } = setUp('android');
+  const { sharing, native } = loadAdapter('android');
   native.open.mockRejectedValue(new Error('not_available'));
 
   await expect(sharing.shareFile(FILE)).rejects.toThrow('not_available');
