@@ -58,6 +58,18 @@ test('alerts without a response', async ({ page, stack, capture }) => {
   await capture('alerts-loading', { isLoading: true });
 });
 
+test('inbox without a response', async ({ page, stack, capture }) => {
+  await failRequests(page, /\/api\/inbox/);
+  await openApiaryList(page, stack, await createAccount(stack, { apiaryCount: 1 }));
+  await selectTab(page, 'Meldungen');
+  await pressButton(page, 'Posteingang');
+  await capture('inbox-error');
+
+  await stallRequests(page, /\/api\/inbox/);
+  await pressButton(page, 'Erneut versuchen');
+  await capture('inbox-loading', { isLoading: true });
+});
+
 test('alerts offline', async ({ page, stack, capture }) => {
   await openApiaryList(page, stack, await getDemoAccount(stack));
   await selectTab(page, 'Meldungen');

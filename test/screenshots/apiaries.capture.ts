@@ -26,16 +26,23 @@ test('first apiary', async ({ page, stack, capture }) => {
   });
 
   await page.getByLabel('Name').fill('Obstwiese');
-  await pressButton(page, 'Standort verwenden');
-  await goBack(page);
-  await capture('edit-sheet-discard');
-  await closeSheet(page);
+
+  await page.getByLabel('Breitengrad').fill('9,49');
+  await page.getByLabel('Längengrad').fill('51,31');
+  await capture('edit-outside-coverage', {
+    isFullLength: true,
+    recreateState: () => pressButton(page, /Speichern|Save/),
+  });
 
   await pressButton(page, 'Auf der Karte wählen');
   await capture('position-picker');
   await tapMap(page, { lat: 50.55, lon: 9.65 });
   await capture('position-picker-chosen');
   await pressButton(page, 'Lage übernehmen');
+
+  await goBack(page);
+  await capture('edit-sheet-discard');
+  await closeSheet(page);
 
   await failRequests(page, '**/api/apiaries');
   await pressButton(page, 'Speichern');
@@ -91,6 +98,13 @@ test('apiary with the longest name', async ({ page, stack, capture }) => {
   await pressButton(page, 'Ja, speichern');
   await page.getByText('Beobachtung gespeichert').click();
   await capture('bloom-record', { isFullLength: true });
+
+  await pressButton(page, 'Saison 2026 ändern');
+  await capture('bloom-record-sheet-seasons');
+  await closeSheet(page);
+
+  await pressButton(page, 'Beobachtung 2026 löschen');
+  await capture('bloom-record-sheet-delete');
 });
 
 test('apiary without data', async ({ page, stack, capture }) => {
@@ -113,6 +127,13 @@ test('apiary without data', async ({ page, stack, capture }) => {
 
   await pressButton(page, /Heimatstand, GTS/);
   await capture('apiary-no-data');
+});
+
+test('link to a deleted apiary', async ({ page, stack, capture }) => {
+  await openApiaryList(page, stack, await createAccount(stack));
+  await page.goto(`${stack.previewUrl}/apiary/deleted`);
+  await page.getByText('Stand nicht gefunden').waitFor();
+  await capture('apiary-missing');
 });
 
 test('apiaries without a response', async ({ page, stack, capture }) => {

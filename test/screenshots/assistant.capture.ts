@@ -25,6 +25,10 @@ test('conversation', async ({ page, stack, capture }) => {
   await capture('assistant-sheet-report');
   await closeSheet(page);
 
+  await pressButton(page, 'Verlauf löschen');
+  await capture('assistant-sheet-delete');
+  await closeSheet(page);
+
   await failRequests(page, ASSISTANT_URL);
   await page.getByRole('textbox').fill('Wann blüht der Raps?');
   await pressButton(page, 'Frage senden');
@@ -39,6 +43,19 @@ test('conversation', async ({ page, stack, capture }) => {
   await reloadApp(page);
   await selectTab(page, 'Fragen');
   await capture('assistant-offline');
+});
+
+test('assistant at the daily limit', async ({ page, stack, capture }) => {
+  const account = await createAccount(stack);
+  for (let index = 0; index < 30; index++) {
+    await account.api.post('/assistant', { question: 'Wann blüht der Raps?' });
+  }
+  await openApiaryList(page, stack, account);
+  await selectTab(page, 'Fragen');
+  await page.getByRole('textbox').fill('Und die Linde?');
+  await pressButton(page, 'Frage senden');
+  await pressButton(page, 'Zustimmen und senden');
+  await capture('assistant-limit');
 });
 
 test('assistant in the demo', async ({ page, stack, capture }) => {

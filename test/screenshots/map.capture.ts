@@ -36,6 +36,10 @@ test('map of a new user', async ({ page, stack, capture }) => {
   await openApp(page, stack, await createAccount(stack));
   await waitForHeatmap(page);
   await capture('map-no-apiaries');
+
+  await failRequests(page, '**/api/map-layers/**');
+  await selectTab(page, 'Zum Mittel');
+  await capture('map-layer-error');
 });
 
 test('map with 20 apiaries, offline', async ({ page, stack, capture }) => {

@@ -51,6 +51,19 @@ for (const currentDate of ['2026-01-02', '2026-04-16', '2026-07-15', '2026-12-28
   });
 }
 
+test.describe('on 2026-01-01', () => {
+  test.use({ currentDate: '2026-01-01' });
+
+  test('no measured day yet', async ({ page, stack, capture }) => {
+    await openApiaryList(page, stack, await getDemoAccount(stack));
+    await pressButton(page, /Heimatstand, GTS/);
+    await capture('01-01-apiary');
+
+    await selectTab(page, 'Karte');
+    await capture('01-01-map');
+  });
+});
+
 test.describe('after the providers have failed', () => {
   test.use({ isStackPrivate: true });
 

@@ -37,8 +37,11 @@ async function captureVariant(page: Page, name: string, variant: Variant, option
   if (!options.isLoading) {
     await waitForQueries(page);
   }
-  await setFontScale(page, variant.fontScale);
   await waitForRendering(page);
+  if (variant.fontScale !== 1) {
+    await setFontScale(page, variant.fontScale);
+    await waitForRendering(page);
+  }
   await page.screenshot({ path: `${pathPrefix}.png` });
   const defects = await findTextDefects(page);
 

@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
 interface ReactFiber {
-  return: ReactFiber | null;
+  child: ReactFiber | null;
+  sibling: ReactFiber | null;
+  stateNode: unknown;
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
 }
 
@@ -11,26 +13,29 @@ interface ReactFiber {
  */
 export function setFontScale(page: Page, fontScale: number): Promise<void> {
   return page.evaluate(scale => {
-    function getMaximumScale(element: Element): number {
-      const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber$'));
-      let fiber: ReactFiber | null = fiberKey ? Reflect.get(element, fiberKey) : null;
-      for (; fiber; fiber = fiber.return) {
+    const maximumScales = new Map<unknown, number>();
+    function collectMaximumScales(firstFiber: ReactFiber | null, inheritedScale: number): void {
+      for (let fiber = firstFiber; fiber; fiber = fiber.sibling) {
         const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-        if (allowFontScaling === false || maxFontSizeMultiplier) {
-          return maxFontSizeMultiplier ?? 1;
-        }
+        const maximumScale =
+          allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? inheritedScale);
+        maximumScales.set(fiber.stateNode, maximumScale);
+        collectMaximumScales(fiber.child, maximumScale);
       }
-      return Infinity;
     }
 
     document.getElementById('font-scale')?.remove();
     if (scale === 1) {
       return;
     }
+    const root = document.getElementById('root')!;
+    const containerKey = Object.keys(root).find(key => key.startsWith('__reactContainer$'))!;
+    collectMaximumScales(Reflect.get(root, containerKey).stateNode.current, scale);
+
     const elements = document.querySelectorAll('[dir="auto"], [dir="auto"] span');
     const rules = [...elements].map((element, index) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
-      const factor = Math.min(scale, getMaximumScale(element));
+      const factor = Math.min(scale, maximumScales.get(element) ?? scale);
       element.setAttribute('data-text-index', String(index));
       return `[data-text-index="${index}"] {
         font-size: calc(${fontSize} * ${factor}) !important;

@@ -4,9 +4,9 @@ const VIEWPORTS = { small: { width: 320, height: 568 }, large: { width: 430, hei
 
 // The size is the outermost loop, because a new size draws the map again.
 export const VARIANTS = Object.entries(VIEWPORTS).flatMap(([sizeName, viewport]) =>
-  ['de', 'en'].flatMap(language =>
+  [1, 2].flatMap(fontScale =>
     (['light', 'dark'] as const).flatMap(colorScheme =>
-      [1, 2].map(fontScale => ({
+      ['de', 'en'].map(language => ({
         name: `${language}-${colorScheme}-${sizeName}-${fontScale * 100}`,
         language,
         colorScheme,
