@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type Ref, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
@@ -12,6 +12,7 @@ import {
   useThemeName,
 } from '../Theme';
 import { AppText } from './AppText';
+import { FontScaleLimitContext } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -34,6 +35,7 @@ export function TextField({
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const fontScaleLimit = useContext(FontScaleLimitContext);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   return (
@@ -51,7 +53,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           keyboardAppearance={useThemeName()}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={fontScaleLimit}
           placeholderTextColor={colors.textSecondary}
           secureTextEntry={secureTextEntry && !isRevealed}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}

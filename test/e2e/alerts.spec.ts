@@ -29,6 +29,8 @@ function getShownNotifications(page: Page): Promise<FakeDevice['shownNotificatio
   return page.evaluate(() => window.fakeDevice.shownNotifications);
 }
 
+test.use({ isMapBlank: true });
+
 test('acceptance check 7: the e-mail channel asks an unverified user to verify', async ({
   page,
   stack,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 
@@ -33,6 +33,10 @@ export function ApiariesScreen(): ReactElement {
   const [viewName, setViewName] = useState<(typeof VIEW_NAMES)[number]>('list');
   const [isRefreshing, setIsRefreshing] = useState(false);
   const apiaries = query.data;
+  const openApiary = useCallback(
+    (apiaryId: string) => navigation.navigate('ApiaryDetail', { apiaryId }),
+    [navigation],
+  );
 
   async function refreshApiaries(): Promise<void> {
     setIsRefreshing(true);
@@ -59,7 +63,6 @@ export function ApiariesScreen(): ReactElement {
     isDisabled: apiaries.length >= APIARY_LIMIT,
     onPress: () => navigation.navigate('ApiaryEdit'),
   } as const;
-  const openApiary = (apiaryId: string): void => navigation.navigate('ApiaryDetail', { apiaryId });
 
   return (
     <Screen
@@ -105,12 +108,7 @@ export function ApiariesScreen(): ReactElement {
       )}
       {viewName === 'list' &&
         sortApiaries(apiaries).map(apiary => (
-          <ApiaryRow
-            key={apiary.id}
-            apiary={apiary}
-            today={today}
-            onPress={() => openApiary(apiary.id)}
-          />
+          <ApiaryRow key={apiary.id} apiary={apiary} today={today} onOpen={openApiary} />
         ))}
       {viewName === 'planner' && homeApiary && (
         <MigrationPlanner

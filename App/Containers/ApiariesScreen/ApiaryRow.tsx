@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,12 +17,13 @@ import { type Formatter, useFormatter } from '../../Helpers/Formatter';
 import type { ApiaryResponse } from '../../Models/Generated/api';
 import { getPlantName } from '../../Models/Plants';
 import { getContrastingTextColor, getGtsColor } from '../../Theme';
+import { keepDatesTogether } from '../Shared/keepDatesTogether';
 import { useStyles } from './ApiariesScreenStyle';
 
 interface ApiaryRowProps {
   apiary: ApiaryResponse;
   today: IsoDate;
-  onPress: () => void;
+  onOpen: (apiaryId: string) => void;
 }
 
 function getMissingBloomKey({
@@ -63,7 +64,7 @@ function getBloomProgressPercent({ plants, today }: ApiaryResponse, nextDate: Is
   );
 }
 
-export function ApiaryRow({ apiary, today, onPress }: ApiaryRowProps): ReactElement {
+export const ApiaryRow = memo(({ apiary, today, onOpen }: ApiaryRowProps): ReactElement => {
   const { t } = useTranslation(['apiaries', 'common']);
   const styles = useStyles();
   const formatter = useFormatter();
@@ -84,7 +85,7 @@ export function ApiaryRow({ apiary, today, onPress }: ApiaryRowProps): ReactElem
     .join(', ');
 
   return (
-    <Touchable aria-label={label} onPress={onPress}>
+    <Touchable aria-label={label} onPress={() => onOpen(apiary.id)}>
       <Card style={styles.row}>
         <View style={[styles.tile, { backgroundColor: tileColor }]}>
           <AppText
@@ -106,7 +107,7 @@ export function ApiaryRow({ apiary, today, onPress }: ApiaryRowProps): ReactElem
             )}
           </AppText>
           <AppText variant="secondary" color="textSecondary">
-            {bloomText}
+            {keepDatesTogether(bloomText)}
           </AppText>
           {nextBloom?.bloomWindow && (
             <View style={styles.progressTrack}>
@@ -127,4 +128,4 @@ export function ApiaryRow({ apiary, today, onPress }: ApiaryRowProps): ReactElem
       </Card>
     </Touchable>
   );
-}
+});

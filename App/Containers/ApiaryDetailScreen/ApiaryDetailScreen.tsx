@@ -32,13 +32,23 @@ export function ApiaryDetailScreen({ route }: ScreenProps<'ApiaryDetail'>): Reac
   );
 }
 
+/** Owns the curves' queries, so that their state changes render only the chart. */
+function CurrentSeasonCard({ apiary }: Pick<LoadedApiary, 'apiary'>): ReactElement {
+  return (
+    <SeasonCard
+      query={useSeasonComparison(apiary)}
+      endIndex={getChartEndIndex('current', apiary.today)}
+      chartHeight={CHART_HEIGHT}
+    />
+  );
+}
+
 function ApiaryDetail({ apiary, notice }: LoadedApiary): ReactElement {
   const { t } = useTranslation('apiaries');
   const formatter = useFormatter();
   const navigation = useNavigation();
   const shareFile = useFileSharing();
   const today = useAppSelector(selectToday);
-  const seasonQuery = useSeasonComparison(apiary);
   const apiaryId = apiary.id;
   const openEditor = (): void => navigation.navigate('ApiaryEdit', { apiaryId });
   const shareCalendar = (): Promise<void> =>
@@ -72,11 +82,7 @@ function ApiaryDetail({ apiary, notice }: LoadedApiary): ReactElement {
           action={{ label: t('detail.addElevation'), onPress: openEditor }}
         />
       )}
-      <SeasonCard
-        query={seasonQuery}
-        endIndex={getChartEndIndex('current', apiary.today)}
-        chartHeight={CHART_HEIGHT}
-      />
+      <CurrentSeasonCard apiary={apiary} />
       <RowCard>
         <ListRow
           leading="bell-outline"

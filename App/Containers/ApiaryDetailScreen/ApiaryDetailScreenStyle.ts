@@ -24,7 +24,7 @@ export const useStyles = createStyles(() => ({
   forecastColumn: { flex: 1, alignItems: 'center' },
   forecastValue: { fontFamily: fontFamilies.bold },
   forecastBar: { alignSelf: 'stretch', height: 5, margin: 3, borderRadius: 3 },
-  frost: { flexDirection: 'row', alignItems: 'center' },
+  frost: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
   plantRow: {
     flexDirection: 'row',
     alignItems: 'center',

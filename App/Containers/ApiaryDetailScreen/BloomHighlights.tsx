@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../Components/AppText';
@@ -22,7 +22,7 @@ interface BloomHighlightsProps {
 }
 
 /** The next bloom and the first honey super, or a summary once every plant has flowered. */
-export function BloomHighlights({ apiary, today }: BloomHighlightsProps): ReactElement {
+export const BloomHighlights = memo(({ apiary, today }: BloomHighlightsProps): ReactElement => {
   const { t } = useTranslation(['apiaries', 'plants']);
   const { language } = useFormatter();
   const nextBloom = findNextBloom(apiary);
@@ -48,7 +48,7 @@ export function BloomHighlights({ apiary, today }: BloomHighlightsProps): ReactE
       )}
     </RowCard>
   );
-}
+});
 
 function SeasonSummary({ apiary, today }: BloomHighlightsProps): ReactElement | null {
   const { t } = useTranslation('apiaries');

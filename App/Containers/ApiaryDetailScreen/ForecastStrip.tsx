@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -59,7 +59,7 @@ function ForecastColumn({ day }: { day: ForecastDay }): ReactElement {
   );
 }
 
-export function ForecastStrip({ days }: { days: ForecastDay[] }): ReactElement {
+export const ForecastStrip = memo(({ days }: { days: ForecastDay[] }): ReactElement => {
   const { t } = useTranslation('apiaries');
   const styles = useStyles();
   if (days.every(day => day.gts === null)) {
@@ -79,4 +79,4 @@ export function ForecastStrip({ days }: { days: ForecastDay[] }): ReactElement {
       )}
     </Card>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -51,39 +51,35 @@ function PlantRow({
   );
 }
 
-export function PlantList({
-  apiary,
-  today,
-}: {
-  apiary: ApiaryResponse;
-  today: IsoDate;
-}): ReactElement {
-  const { t } = useTranslation('apiaries');
-  // The plant outlives the sheet, which stays filled while it slides out.
-  const [sheet, setSheet] = useState<{ plantId: PlantId; isOpen: boolean } | null>(null);
-  const sheetPlant = sheet && findPlantOutlook(apiary, sheet.plantId);
-  return (
-    <>
-      <SectionTitle title={t('detail.plants')} />
-      <RowCard>
-        {apiary.plants.map(plant => (
-          <PlantRow
-            key={plant.plantId}
-            plant={plant}
+export const PlantList = memo(
+  ({ apiary, today }: { apiary: ApiaryResponse; today: IsoDate }): ReactElement => {
+    const { t } = useTranslation('apiaries');
+    // The plant outlives the sheet, which stays filled while it slides out.
+    const [sheet, setSheet] = useState<{ plantId: PlantId; isOpen: boolean } | null>(null);
+    const sheetPlant = sheet && findPlantOutlook(apiary, sheet.plantId);
+    return (
+      <>
+        <SectionTitle title={t('detail.plants')} />
+        <RowCard>
+          {apiary.plants.map(plant => (
+            <PlantRow
+              key={plant.plantId}
+              plant={plant}
+              today={today}
+              onPress={() => setSheet({ plantId: plant.plantId, isOpen: true })}
+            />
+          ))}
+        </RowCard>
+        {sheet && sheetPlant && (
+          <PlantSheet
+            isVisible={sheet.isOpen}
+            apiaryId={apiary.id}
+            plant={sheetPlant}
             today={today}
-            onPress={() => setSheet({ plantId: plant.plantId, isOpen: true })}
+            onClose={() => setSheet({ ...sheet, isOpen: false })}
           />
-        ))}
-      </RowCard>
-      {sheet && sheetPlant && (
-        <PlantSheet
-          isVisible={sheet.isOpen}
-          apiaryId={apiary.id}
-          plant={sheetPlant}
-          today={today}
-          onClose={() => setSheet({ ...sheet, isOpen: false })}
-        />
-      )}
-    </>
-  );
-}
+        )}
+      </>
+    );
+  },
+);

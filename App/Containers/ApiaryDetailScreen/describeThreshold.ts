@@ -7,7 +7,7 @@ export function describeThreshold(
   { thresholdC, thresholdStatus, thresholdDate }: PlantOutlook,
   { formatDate }: Formatter,
 ): string {
-  return i18n.t(`apiaries:threshold.${thresholdStatus}`, {
+  return i18n.t(`apiaries:threshold.${thresholdDate === null ? 'undated' : thresholdStatus}`, {
     threshold: thresholdC,
     date: thresholdDate && formatDate(thresholdDate),
   });

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { AppText } from '../../Components/AppText';
 import { ConfirmSheet } from '../../Components/ConfirmSheet';
+import { CONTROLS_FONT_SCALE, FontScaleLimitContext } from '../../Components/FontScaleLimit';
 import { Notice } from '../../Components/Notice';
 import { getErrorMessage } from '../../Helpers/ErrorMessages';
 import type { ConversationResponse } from '../../Models/Generated/api';
@@ -77,7 +78,12 @@ export function Chat({ conversation, dataNotice }: ChatProps): ReactElement {
   return (
     <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
       <View style={styles.statusRow}>
-        <AppText variant="secondary" color="textSecondary" style={styles.fill}>
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          maxFontSizeMultiplier={CONTROLS_FONT_SCALE}
+          style={styles.fill}
+        >
           {t('remaining', { count: remainingQuestionCount })}
         </AppText>
         <DeleteHistoryButton isDisabled={messages.length === 0} />
@@ -91,22 +97,24 @@ export function Chat({ conversation, dataNotice }: ChatProps): ReactElement {
       ) : (
         <Suggestions onSelect={submitQuestion} />
       )}
-      <View style={styles.composer}>
-        {!request.isError && dataNotice}
-        {isAvailable ? (
-          <Composer
-            draft={draft}
-            isSending={request.isLoading}
-            onChangeDraft={setDraft}
-            onSend={() => submitQuestion(draft.trim())}
-          />
-        ) : (
-          <Notice message={t('errors.assistant_unavailable')} />
-        )}
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('disclaimer')}
-        </AppText>
-      </View>
+      <FontScaleLimitContext value={CONTROLS_FONT_SCALE}>
+        <View style={styles.composer}>
+          {!pendingExchange && dataNotice}
+          {isAvailable ? (
+            <Composer
+              draft={draft}
+              isSending={request.isLoading}
+              onChangeDraft={setDraft}
+              onSend={() => submitQuestion(draft.trim())}
+            />
+          ) : (
+            <Notice message={t('errors.assistant_unavailable')} />
+          )}
+          <AppText variant="caption" color="textSecondary" align="center">
+            {t('disclaimer')}
+          </AppText>
+        </View>
+      </FontScaleLimitContext>
       <ConfirmSheet
         isVisible={unconfirmedQuestion !== null}
         title={t('notice.title')}

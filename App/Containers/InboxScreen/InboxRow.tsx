@@ -8,6 +8,7 @@ import { Card } from '../../Components/Card';
 import { PlantIllustration } from '../../Components/PlantIllustration';
 import { Touchable } from '../../Components/Touchable';
 import type { InboxItem } from '../../Models/Generated/api';
+import { keepDatesTogether } from '../Shared/keepDatesTogether';
 import { useStyles } from './InboxScreenStyle';
 
 interface InboxRowProps {
@@ -34,7 +35,7 @@ export function InboxRow({ item, onPress }: InboxRowProps): ReactElement {
             )}
           </View>
           <AppText variant="secondary" color={isUnread ? 'textPrimary' : 'textSecondary'}>
-            {item.body}
+            {keepDatesTogether(item.body)}
           </AppText>
           {failedDeliveries.length > 0 && (
             <View style={styles.failures}>

@@ -77,7 +77,7 @@ export function InboxScreen(): ReactElement {
         />
       );
     }
-    return query.error ? (
+    return query.isError ? (
       <ErrorState error={query.error} onRetry={query.refetch} />
     ) : (
       <SkeletonList rowCount={5} />

@@ -27,5 +27,6 @@ export const useStyles = createStyles(colors => ({
     paddingVertical: spacing.compact,
   },
   rowText: { flex: 1 },
+  chevron: { marginHorizontal: -spacing.single },
   answer: { paddingBottom: spacing.double },
 }));

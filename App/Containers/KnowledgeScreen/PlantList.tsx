@@ -45,7 +45,9 @@ function PlantRow({ plantId }: { plantId: PlantId }): ReactElement {
           {t('plantFacts', { thresholdC: plant.thresholdC, period })}
         </AppText>
       </View>
-      <Icon name="chevron-right" color="textSecondary" />
+      <View style={styles.chevron}>
+        <Icon name="chevron-right" color="textSecondary" />
+      </View>
     </Touchable>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Chip } from '../../Components/Chip';
 import { ChipRow } from '../../Components/ChipRow';
-import { FontScaleLimitContext } from '../../Components/FontScaleLimit';
+import { CONTROLS_FONT_SCALE, FontScaleLimitContext } from '../../Components/FontScaleLimit';
 import { COVERAGE_CAMERA, CoverageMap } from '../../Components/Map/CoverageMap';
 import { SkeletonBlock } from '../../Components/Skeleton';
 import { findCellIndex } from '../../Models/Cells';
@@ -28,9 +28,6 @@ import { useApiaryMarkers } from './useApiaryMarkers';
 import { useGtsScale } from './useGtsScale';
 import { LAYER_NAMES, type LayerName, useHeatmap } from './useHeatmap';
 import { useHistoryPlayback } from './useHistoryPlayback';
-
-// The controls grow less with the system font scale, so that the map stays visible.
-const CONTROLS_FONT_SCALE = 1.3;
 
 interface MapContentProps {
   /** Null until the first download ends. */

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../Components/AppText';
 import { Card } from '../../Components/Card';
+import { FontScaleLimit } from '../../Components/FontScaleLimit';
 import { PlantIllustration } from '../../Components/PlantIllustration';
 import { Screen } from '../../Components/Screen';
 import { useFormatter } from '../../Helpers/Formatter';
@@ -15,21 +16,29 @@ import { ForageRatingRow } from './ForageRatingRow';
 import { useStyles } from './PlantProfileScreenStyle';
 import { TypicalBloomCard } from './TypicalBloomCard';
 
+const ILLUSTRATION_SHARE_OF_WINDOW_WIDTH = 0.26;
+
 export function PlantProfileScreen({ route }: ScreenProps<'PlantProfile'>): ReactElement {
   const { t } = useTranslation(['knowledge', 'plants']);
   const styles = useStyles();
+  const windowWidth = useWindowDimensions().width;
   const { plantId } = route.params;
   const plant = PLANTS_BY_ID[plantId];
   const texts = t(`plants:${plantId}`, { returnObjects: true });
   return (
     <Screen title={getPlantName(plantId, useFormatter().language)}>
       <View style={styles.hero}>
-        <PlantIllustration plantId={plantId} size={120} />
+        <PlantIllustration
+          plantId={plantId}
+          size={windowWidth * ILLUSTRATION_SHARE_OF_WINDOW_WIDTH}
+        />
         <View style={styles.heroText}>
-          <AppText variant="title">{texts.summary}</AppText>
-          <AppText variant="secondary" color="textSecondary">
-            {plant.scientificName}
-          </AppText>
+          <FontScaleLimit>
+            <AppText variant="title">{texts.summary}</AppText>
+            <AppText variant="secondary" color="textSecondary">
+              {plant.scientificName}
+            </AppText>
+          </FontScaleLimit>
         </View>
       </View>
       <AppText selectable style={styles.description}>

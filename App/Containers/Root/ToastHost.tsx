@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../Components/AppText';
 import { Button } from '../../Components/Button';
+import { FontScaleLimit } from '../../Components/FontScaleLimit';
 import { Icon } from '../../Components/Icon';
 import { Touchable } from '../../Components/Touchable';
 import { navigationRef } from '../../Services/NavigationService';
@@ -23,7 +24,13 @@ const TOAST_ICONS = {
 
 export function ToastHost(): ReactElement | null {
   const toast = useAppSelector(selectToast);
-  return toast && <VisibleToast key={`${toast.kind}:${toast.message}`} toast={toast} />;
+  return (
+    toast && (
+      <FontScaleLimit>
+        <VisibleToast key={`${toast.kind}:${toast.message}`} toast={toast} />
+      </FontScaleLimit>
+    )
+  );
 }
 
 function VisibleToast({ toast: { kind, message } }: { toast: Toast }): ReactElement {

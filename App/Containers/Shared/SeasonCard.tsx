@@ -37,7 +37,7 @@ export function SeasonCard({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="heading" style={styles.title}>
           {t('chartTitle')}
         </AppText>
         <SeasonPicker
@@ -70,6 +70,7 @@ export function SeasonCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.half, gap: spacing.single },
+  title: { paddingVertical: spacing.single },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,6 +11,7 @@ import { useGetAlertRulesQuery } from '../../../Stores/Alerts/AlertRulesApi';
 import { useGetApiariesQuery } from '../../../Stores/Apiaries/ApiariesApi';
 import { useWriteGuard } from '../../../Stores/Toast/useWriteGuard';
 import { DataNotice } from '../DataNotice';
+import { sortApiaries } from '../sortApiaries';
 import { RuleList } from './RuleList';
 
 /** The alert rules of the apiary `apiaryId`, or of all apiaries, in every state of their data. */
@@ -24,7 +25,13 @@ export function AlertRules({ apiaryId }: { apiaryId?: string }): ReactElement {
 
   if (apiaries?.length && rulesQuery.data?.length) {
     const dataNotice = <DataNotice query={rulesQuery} />;
-    return <RuleList apiaries={apiaries} savedRules={rulesQuery.data} dataNotice={dataNotice} />;
+    return (
+      <RuleList
+        apiaries={sortApiaries(apiaries)}
+        savedRules={rulesQuery.data}
+        dataNotice={dataNotice}
+      />
+    );
   }
 
   function refetchQueries(): void {
@@ -32,7 +39,7 @@ export function AlertRules({ apiaryId }: { apiaryId?: string }): ReactElement {
     rulesQuery.refetch();
   }
 
-  const error = apiariesQuery.error ?? rulesQuery.error;
+  const error = [apiariesQuery, rulesQuery].find(query => query.isError)?.error;
   return (
     <ScrollView contentContainerStyle={screenContentStyle}>
       {apiaries?.length === 0 ? (

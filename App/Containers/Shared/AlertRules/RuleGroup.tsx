@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '../../../Components/AppText';
 import { Button } from '../../../Components/Button';
@@ -36,12 +37,14 @@ export function RuleGroup({
   return (
     <Card isList>
       <Touchable aria-expanded={isExpanded} onPress={onHeaderPress} style={styles.groupHeader}>
-        <AppText variant="heading" style={styles.name}>
-          {apiaryName}
-        </AppText>
-        <AppText variant="secondary" color="textSecondary">
-          {t('rules.count', { enabledCount, totalCount: rules.length })}
-        </AppText>
+        <View style={styles.groupTexts}>
+          <AppText variant="heading" style={styles.groupName}>
+            {apiaryName}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {t('rules.count', { enabledCount, totalCount: rules.length })}
+          </AppText>
+        </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
       </Touchable>
       {isExpanded &&
