@@ -1,10 +1,10 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { Account } from './account';
 import { openApp } from './browser';
 import type { Stack } from './stack';
 
-export function getButton(page: Page, name: string | RegExp) {
+export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 

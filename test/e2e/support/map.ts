@@ -1,14 +1,17 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Coordinates } from '../../../App/Services/MapService';
 import type { PreviewMapElement } from '../../../dev/map/PreviewMap';
 
-function getMapElement(page: Page) {
+function getMapElement(page: Page): Locator {
   return page.getByTestId('map').filter({ visible: true }).last();
 }
 
 /** Returns the position of `coordinates` on the page. */
-async function getScreenPoint(page: Page, coordinates: Coordinates) {
+async function getScreenPoint(
+  page: Page,
+  coordinates: Coordinates,
+): Promise<{ x: number; y: number }> {
   await waitForMap(page);
   return getMapElement(page).evaluate((element: PreviewMapElement, { lat, lon }) => {
     const { x, y } = element.map!.project([lon, lat]);
@@ -36,7 +39,7 @@ export async function getCellColor(page: Page, coordinates: Coordinates): Promis
   return getMapElement(page).evaluate(({ map }: PreviewMapElement, { lat, lon }) => {
     const [cell] = map!.queryRenderedFeatures(map!.project([lon, lat]), { layers: ['cells'] });
     const color = cell?.layer.paint['fill-color'];
-    const formatChannel = channel =>
+    const formatChannel = (channel: number) =>
       Math.round(channel * 255)
         .toString(16)
         .padStart(2, '0');
