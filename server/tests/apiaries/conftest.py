@@ -1,11 +1,6 @@
 import pytest
 
-from tests.accounts.factories import create_auth_headers, create_user
-
-
-@pytest.fixture
-def user(session):
-    return create_user(session)
+from tests.accounts.factories import create_auth_headers
 
 
 @pytest.fixture

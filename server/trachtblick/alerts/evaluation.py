@@ -7,8 +7,8 @@ from typing import NamedTuple
 from uuid import UUID
 
 import numpy as np
-import polars as pl
 from numpy.typing import NDArray
+from pydantic_core import to_json
 from sqlalchemy import Engine, func, text
 from sqlmodel import Session, col, select
 
@@ -19,6 +19,7 @@ from trachtblick.apiaries.estimates import estimate_apiaries
 from trachtblick.apiaries.models import Apiary
 from trachtblick.core.clock import Clock, get_today
 from trachtblick.core.database import hold_advisory_lock, open_session
+from trachtblick.grid.rounding import round_to_floats
 from trachtblick.phenology.estimation import SiteEstimates
 from trachtblick.phenology.plants import PLANTS
 
@@ -127,7 +128,7 @@ def _evaluate_sites(session: Session, sites: Sequence[Site], clock: Clock) -> in
     for kind, is_condition_met in evaluate_conditions(estimates, today).items():
         is_due = is_condition_met & unfired_masks[kind]
         if is_due.any():
-            alerts = _build_alert_rows(sites, estimates, is_due)
+            alerts = _encode_alert_rows(sites, estimates, is_due)
             notification_count += _fire_alerts(session, kind, alerts, today.year, clock.get_now())
             has_alert |= is_due.any(axis=1)
     user_ids = (site.user_id for site in compress(sites, has_alert))
@@ -152,26 +153,27 @@ def _load_unfired_masks(
     return masks
 
 
-def _build_alert_rows(
+def _encode_alert_rows(
     sites: Sequence[Site], estimates: SiteEstimates, is_due: NDArray[np.bool_]
-) -> pl.DataFrame:
+) -> bytes:
+    """Return the due alerts as a JSON array of rows. A missing value becomes null."""
     site_indexes, plant_indexes = np.nonzero(is_due)
-    return pl.DataFrame(
-        {
-            "apiary_id": [str(sites[index].id) for index in site_indexes.tolist()],
-            "plant_id": pl.Series(PLANT_IDS).gather(plant_indexes),
-            "gts": estimates.current_gts[site_indexes].astype(float).round(1),
-            "threshold_date": estimates.threshold_dates[is_due],
-            "earliest_bloom_date": estimates.earliest_dates[is_due],
-            "latest_bloom_date": estimates.latest_dates[is_due],
-        },
-        nan_to_null=True,
+    columns = {
+        "apiary_id": [sites[index].id for index in site_indexes.tolist()],
+        "plant_id": [PLANT_IDS[index] for index in plant_indexes.tolist()],
+        "gts": round_to_floats(estimates.current_gts[site_indexes]),
+        "threshold_date": estimates.threshold_dates[is_due].tolist(),
+        "earliest_bloom_date": estimates.earliest_dates[is_due].tolist(),
+        "latest_bloom_date": estimates.latest_dates[is_due].tolist(),
+    }
+    return to_json(
+        [dict(zip(columns, row, strict=True)) for row in zip(*columns.values(), strict=True)]
     )
 
 
 def _fire_alerts(
-    session: Session, kind: AlertKind, alerts: pl.DataFrame, season: int, now: datetime
+    session: Session, kind: AlertKind, alerts: bytes, season: int, now: datetime
 ) -> int:
     statement = text(FIRE_ALERTS.format(season_column=SEASON_COLUMNS[kind]))
-    parameters = {"alerts": alerts.write_json(), "season": season, "kind": kind.value, "now": now}
+    parameters = {"alerts": alerts.decode(), "season": season, "kind": kind.value, "now": now}
     return session.connection().execute(statement, parameters).rowcount
