@@ -58,7 +58,6 @@ export const darkColors: Colors = {
 /** Foreground and background of badges and notices. */
 export const TONE_COLOR_NAMES = {
   accent: { text: 'accentText', background: 'primaryTint' },
-  primary: { text: 'onPrimary', background: 'primary' },
   success: { text: 'successText', background: 'successTint' },
   danger: { text: 'dangerText', background: 'dangerTint' },
   info: { text: 'infoText', background: 'infoTint' },

@@ -31,7 +31,8 @@ export function getGtsColor(gts: number | null): string {
 /** Returns black or white, whichever has more contrast on `backgroundColor`. */
 export function getContrastingTextColor(backgroundColor: string): string {
   const { r, g, b } = rgb(backgroundColor);
-  const linearize = (channel: number): number => ((channel / 255 + 0.055) / 1.055) ** 2.4;
-  const luminance = 0.2126 * linearize(r) + 0.7152 * linearize(g) + 0.0722 * linearize(b);
+  const linearizeChannel = (channel: number): number => ((channel / 255 + 0.055) / 1.055) ** 2.4;
+  const luminance =
+    0.2126 * linearizeChannel(r) + 0.7152 * linearizeChannel(g) + 0.0722 * linearizeChannel(b);
   return luminance > DARK_TEXT_MINIMUM_LUMINANCE ? '#000000' : '#FFFFFF';
 }

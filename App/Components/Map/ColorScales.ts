@@ -25,11 +25,12 @@ export function fitRange(values: CellValues): ValueRange {
     return STANDARD_GTS_RANGE;
   }
   const outlierCount = Math.floor(sorted.length * OUTLIER_SHARE);
-  const low = sorted[outlierCount];
-  const high = sorted[sorted.length - 1 - outlierCount];
-  const unit = high - low >= 100 ? 10 : 1;
-  const minimum = Math.floor(low / unit) * unit;
-  const interval = Math.max(1, Math.ceil((high - minimum) / LEGEND_INTERVAL_COUNT / unit)) * unit;
+  const lowValue = sorted[outlierCount];
+  const highValue = sorted[sorted.length - 1 - outlierCount];
+  const unit = highValue - lowValue >= 100 ? 10 : 1;
+  const minimum = Math.floor(lowValue / unit) * unit;
+  const interval =
+    Math.max(1, Math.ceil((highValue - minimum) / LEGEND_INTERVAL_COUNT / unit)) * unit;
   return { minimum, maximum: minimum + interval * LEGEND_INTERVAL_COUNT };
 }
 

@@ -12,15 +12,18 @@ import { CITIES } from './Cities';
 const STREETS_MINIMUM_ZOOM = 6.5;
 
 /** Interpolates from the overview to the zoom at which the street tiles replace the outline. */
-function fadeWithZoom(overviewValue: number | string, detailValue: number | string): MapExpression {
+function createZoomInterpolation(
+  overviewValue: number | string,
+  detailValue: number | string,
+): MapExpression {
   return ['interpolate', ['linear'], ['zoom'], 7, overviewValue, 9, detailValue];
 }
 
-function filterKind(kind: string): MapExpression {
+function createKindFilter(kind: string): MapExpression {
   return ['==', ['get', 'kind'], kind];
 }
 
-function filterClasses(...classes: string[]): MapExpression {
+function createClassFilter(...classes: string[]): MapExpression {
   return ['match', ['get', 'class'], classes, true, false];
 }
 
@@ -55,37 +58,41 @@ export function createCellLayers(fillColor: MapExpression, isHatched: boolean): 
 
 /** The sea and the neighbours cover the parts of the border cells that lie outside the countries. */
 function createOutlineLayers(colors: MapColors): MapLayer[] {
-  const opacity = fadeWithZoom(1, 0);
+  const opacity = createZoomInterpolation(1, 0);
   const source = 'geography';
   return [
     {
       id: 'sea',
       type: 'fill',
       source,
-      filter: filterKind('uncovered'),
+      filter: createKindFilter('uncovered'),
       paint: { 'fill-color': colors.sea, 'fill-opacity': opacity },
     },
     {
       id: 'neighbours',
       type: 'fill',
       source,
-      filter: filterKind('neighbours'),
+      filter: createKindFilter('neighbours'),
       paint: { 'fill-color': colors.land, 'fill-opacity': opacity },
     },
     {
       id: 'neighbour-borders',
       type: 'line',
       source,
-      filter: filterKind('neighbours'),
+      filter: createKindFilter('neighbours'),
       paint: { 'line-color': colors.neighbourBorder, 'line-width': 0.8, 'line-opacity': opacity },
     },
     {
       id: 'borders',
       type: 'line',
       source,
-      filter: filterKind('covered'),
+      filter: createKindFilter('covered'),
       layout: { 'line-join': 'round' },
-      paint: { 'line-color': colors.border, 'line-width': 1, 'line-opacity': fadeWithZoom(1, 0.3) },
+      paint: {
+        'line-color': colors.border,
+        'line-width': 1,
+        'line-opacity': createZoomInterpolation(1, 0.3),
+      },
     },
   ];
 }
@@ -107,7 +114,7 @@ function createStreetLayers(colors: MapColors, language: Language): MapLayer[] {
       type: 'fill',
       'source-layer': 'landuse',
       minzoom: 10,
-      filter: filterClasses('wood', 'park', 'scrub'),
+      filter: createClassFilter('wood', 'park', 'scrub'),
       paint: { 'fill-color': colors.woodland, 'fill-opacity': 0.25 },
     },
     {
@@ -137,7 +144,7 @@ function createStreetLayers(colors: MapColors, language: Language): MapLayer[] {
       id: 'roads',
       type: 'line',
       'source-layer': 'road',
-      filter: filterClasses(
+      filter: createClassFilter(
         'motorway',
         'trunk',
         'primary',
@@ -155,7 +162,11 @@ function createStreetLayers(colors: MapColors, language: Language): MapLayer[] {
       id: 'settlements',
       type: 'symbol',
       'source-layer': 'place_label',
-      filter: ['all', filterClasses('settlement', 'settlement_subdivision'), ['!', isBundledCity]],
+      filter: [
+        'all',
+        createClassFilter('settlement', 'settlement_subdivision'),
+        ['!', isBundledCity],
+      ],
       layout: {
         'text-field': ['coalesce', ['get', `name_${language}`], ['get', 'name']],
         'text-size': 14,

@@ -5,7 +5,7 @@ import { MONTH_START_INDEXES } from './ChartLayout';
 export const CHART_RANGES = ['current', 'spring', 'year'] as const;
 export type ChartRange = (typeof CHART_RANGES)[number];
 
-// Room for the forecast and the current season's label.
+// Extra days for the forecast and the current season's label.
 const LEAD_DAYS = 21;
 
 /** Returns the calendar index of the chart's last day. `current` shows at least two months. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../Components/ListRow';
 import { Notice } from '../../Components/Notice';
+import { RowCard } from '../../Components/RowCard';
 import { Screen } from '../../Components/Screen';
 import { getChartEndIndex } from '../../Components/SeasonChart/ChartRanges';
 import { createCalendarFile } from '../../Helpers/CalendarFile';
@@ -13,7 +14,6 @@ import { useAppSelector } from '../../Stores/Hooks';
 import { useFileSharing } from '../../Stores/Toast/useFileSharing';
 import type { ScreenProps } from '../Root/Routes';
 import { ApiaryLoader, type LoadedApiary } from '../Shared/ApiaryLoader';
-import { RowCard } from '../Shared/RowCard';
 import { SeasonCard } from '../Shared/SeasonCard';
 import { useSeasonComparison } from '../Shared/useSeasonComparison';
 import { BloomHighlights } from './BloomHighlights';

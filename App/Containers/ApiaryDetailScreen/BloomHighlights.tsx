@@ -7,6 +7,7 @@ import { Card } from '../../Components/Card';
 import { IconDisc } from '../../Components/IconDisc';
 import { ListRow } from '../../Components/ListRow';
 import { PlantIllustration } from '../../Components/PlantIllustration';
+import { RowCard } from '../../Components/RowCard';
 import { describeBloomWindow, findNextBloom, getBloomStage } from '../../Helpers/BloomTexts';
 import { getSeason, type IsoDate } from '../../Helpers/Dates';
 import { useFormatter } from '../../Helpers/Formatter';
@@ -14,7 +15,6 @@ import { findPlantOutlook } from '../../Models/Apiary';
 import type { ApiaryResponse } from '../../Models/Generated/api';
 import { getPlantName } from '../../Models/Plants';
 import { metrics } from '../../Theme';
-import { RowCard } from '../Shared/RowCard';
 
 interface BloomHighlightsProps {
   apiary: ApiaryResponse;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../Components/AppText';
 import { BloomBadge } from '../../Components/BloomBadge';
 import { PlantIllustration } from '../../Components/PlantIllustration';
+import { RowCard } from '../../Components/RowCard';
 import { SectionTitle } from '../../Components/SectionTitle';
 import { Touchable } from '../../Components/Touchable';
 import type { IsoDate } from '../../Helpers/Dates';
@@ -13,7 +14,6 @@ import { findPlantOutlook } from '../../Models/Apiary';
 import type { ApiaryResponse, PlantId, PlantOutlook } from '../../Models/Generated/api';
 import { getPlantName } from '../../Models/Plants';
 import { metrics } from '../../Theme';
-import { RowCard } from '../Shared/RowCard';
 import { useStyles } from './ApiaryDetailScreenStyle';
 import { describeThreshold } from './describeThreshold';
 import { PlantSheet } from './PlantSheet';
@@ -54,7 +54,7 @@ function PlantRow({
 export const PlantList = memo(
   ({ apiary, today }: { apiary: ApiaryResponse; today: IsoDate }): ReactElement => {
     const { t } = useTranslation('apiaries');
-    // The plant outlives the sheet, which stays filled while it slides out.
+    // The plant stays set while the sheet closes.
     const [sheet, setSheet] = useState<{ plantId: PlantId; isOpen: boolean } | null>(null);
     const sheetPlant = sheet && findPlantOutlook(apiary, sheet.plantId);
     return (

@@ -21,7 +21,8 @@ export function DeleteApiaryButton({
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
-    if (!(await deleteApiary(apiary.id)).error) {
+    const result = await deleteApiary(apiary.id);
+    if (!result.error) {
       setIsConfirming(false);
       onDeleted();
     }

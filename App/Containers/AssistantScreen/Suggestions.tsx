@@ -1,12 +1,11 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../Components/AppText';
-import { Card } from '../../Components/Card';
-import { Divider } from '../../Components/Divider';
 import { EmptyState } from '../../Components/EmptyState';
 import { ListRow } from '../../Components/ListRow';
+import { RowCard } from '../../Components/RowCard';
 import { screenContentStyle } from '../../Components/Screen';
 
 // On a shorter screen the illustration would push the suggestions out of view.
@@ -28,14 +27,11 @@ export function Suggestions({ onSelect }: { onSelect: (question: string) => void
           message={t('intro.message')}
         />
       )}
-      <Card isList>
-        {t('suggestions', { returnObjects: true }).map((question, index) => (
-          <Fragment key={question}>
-            {index > 0 && <Divider />}
-            <ListRow title={question} onPress={() => onSelect(question)} />
-          </Fragment>
+      <RowCard>
+        {t('suggestions', { returnObjects: true }).map(question => (
+          <ListRow key={question} title={question} onPress={() => onSelect(question)} />
         ))}
-      </Card>
+      </RowCard>
       {isCompact && (
         <AppText variant="secondary" color="textSecondary">
           {t('intro.message')}

@@ -76,12 +76,17 @@ function BloomRecordEditor({
   const isImplausible = getErrorCode(error) === 'implausible_date';
 
   async function saveDate(isConfirmed: boolean): Promise<void> {
-    if (
-      newDate &&
-      checkWriteAccess() &&
-      !(await saveRecord({ apiaryId: apiary.id, plantId, season, date: newDate, isConfirmed }))
-        .error
-    ) {
+    if (!newDate || !checkWriteAccess()) {
+      return;
+    }
+    const result = await saveRecord({
+      apiaryId: apiary.id,
+      plantId,
+      season,
+      date: newDate,
+      isConfirmed,
+    });
+    if (!result.error) {
       setChosenDate(null);
       dispatch(toastShown({ kind: 'success', message: t('record.saved') }));
     }

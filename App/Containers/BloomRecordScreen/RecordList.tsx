@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../Components/ConfirmSheet';
 import { IconButton } from '../../Components/IconButton';
 import { ListRow } from '../../Components/ListRow';
+import { RowCard } from '../../Components/RowCard';
 import { SectionTitle } from '../../Components/SectionTitle';
 import { getErrorMessage } from '../../Helpers/ErrorMessages';
 import { useFormatter } from '../../Helpers/Formatter';
 import type { BloomRecordResponse } from '../../Models/Generated/api';
 import { useDeleteBloomRecordMutation } from '../../Stores/Apiaries/BloomRecordsApi';
 import { useWriteGuard } from '../../Stores/Toast/useWriteGuard';
-import { RowCard } from '../Shared/RowCard';
 
 export function RecordList({
   apiaryId,
@@ -26,7 +26,11 @@ export function RecordList({
   const [pendingRecord, setPendingRecord] = useState<BloomRecordResponse | null>(null);
 
   async function confirmDeletion(): Promise<void> {
-    if (pendingRecord && !(await deleteRecord({ apiaryId, ...pendingRecord })).error) {
+    if (!pendingRecord) {
+      return;
+    }
+    const result = await deleteRecord({ apiaryId, ...pendingRecord });
+    if (!result.error) {
       setPendingRecord(null);
     }
   }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../Components/ListRow';
 import { Notice } from '../../Components/Notice';
+import { RowCard } from '../../Components/RowCard';
 import { Screen } from '../../Components/Screen';
 import { SectionTitle } from '../../Components/SectionTitle';
-import { RowCard } from '../Shared/RowCard';
 import { useOpenUrl } from '../Shared/useOpenUrl';
 
 const WEATHER_SOURCES = [

@@ -5,12 +5,12 @@ import { EmptyState } from '../../Components/EmptyState';
 import { ErrorState } from '../../Components/ErrorState';
 import { ListRow } from '../../Components/ListRow';
 import { Notice } from '../../Components/Notice';
+import { RowCard } from '../../Components/RowCard';
 import { Screen } from '../../Components/Screen';
 import { SkeletonList } from '../../Components/Skeleton';
 import type { Imprint } from '../../Models/Generated/api';
 import { useGetImprintQuery } from '../../Stores/Account/AccountApi';
 import { DataNotice } from '../Shared/DataNotice';
-import { RowCard } from '../Shared/RowCard';
 import { useOpenUrl } from '../Shared/useOpenUrl';
 
 export function ImprintScreen(): ReactElement {

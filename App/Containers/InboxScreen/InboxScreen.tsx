@@ -48,7 +48,10 @@ export function InboxScreen(): ReactElement {
   }
 
   async function markAllRead(): Promise<void> {
-    const error = checkWriteAccess() && (await markRead({})).error;
+    if (!checkWriteAccess()) {
+      return;
+    }
+    const { error } = await markRead({});
     if (error) {
       dispatch(toastShown({ kind: 'error', message: getErrorMessage(error) }));
     }

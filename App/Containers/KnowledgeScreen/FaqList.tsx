@@ -1,11 +1,10 @@
-import { Fragment, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Collapsible from 'react-native-collapsible';
 
 import { AppText } from '../../Components/AppText';
-import { Card } from '../../Components/Card';
-import { Divider } from '../../Components/Divider';
 import { Icon } from '../../Components/Icon';
+import { RowCard } from '../../Components/RowCard';
 import { Touchable } from '../../Components/Touchable';
 import type { FaqEntry } from '../../Helpers/KnowledgeContent';
 import { useStyles } from './KnowledgeScreenStyle';
@@ -14,14 +13,11 @@ const ANIMATION_DURATION_MS = 180;
 
 export function FaqList({ entries }: { entries: FaqEntry[] }): ReactElement {
   return (
-    <Card isList>
-      {entries.map((entry, index) => (
-        <Fragment key={entry.question}>
-          {index > 0 && <Divider />}
-          <FaqRow {...entry} />
-        </Fragment>
+    <RowCard>
+      {entries.map(entry => (
+        <FaqRow key={entry.question} {...entry} />
       ))}
-    </Card>
+    </RowCard>
   );
 }
 

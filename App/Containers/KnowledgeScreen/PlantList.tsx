@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../Components/AppText';
-import { Card } from '../../Components/Card';
-import { Divider } from '../../Components/Divider';
 import { Icon } from '../../Components/Icon';
 import { PlantIllustration } from '../../Components/PlantIllustration';
+import { RowCard } from '../../Components/RowCard';
 import { Touchable } from '../../Components/Touchable';
 import { useFormatter } from '../../Helpers/Formatter';
 import { getTypicalBloomDate } from '../../Helpers/KnowledgeContent';
@@ -17,14 +16,11 @@ import { useStyles } from './KnowledgeScreenStyle';
 
 export function PlantList({ plantIds }: { plantIds: PlantId[] }): ReactElement {
   return (
-    <Card isList>
-      {plantIds.map((plantId, index) => (
-        <Fragment key={plantId}>
-          {index > 0 && <Divider />}
-          <PlantRow plantId={plantId} />
-        </Fragment>
+    <RowCard>
+      {plantIds.map(plantId => (
+        <PlantRow key={plantId} plantId={plantId} />
       ))}
-    </Card>
+    </RowCard>
   );
 }
 

@@ -52,9 +52,10 @@ export function CellSheet({
     refetch,
   } = useGetCellOutlookQuery(hasEstimates ? CELL_IDS[cellIndex] : skipToken);
   const isLoading = isFetching && !cellOutlook;
-  const dayText = gridOutlook
-    ? `${formatter.formatDate(day.date, 'weekdayDayMonth')} · ${describeDayKind(day, gridOutlook.observedThrough[CELL_COUNTRIES[cellIndex]], today, formatter)}`
-    : formatter.formatDate(day.date, 'dayMonthYear');
+  const dateText = formatter.formatDate(day.date, gridOutlook ? 'weekdayDayMonth' : 'dayMonthYear');
+  const kindText =
+    gridOutlook &&
+    describeDayKind(day, gridOutlook.observedThrough[CELL_COUNTRIES[cellIndex]], today, formatter);
 
   const header = (
     <View style={styles.cellHeader}>
@@ -75,7 +76,7 @@ export function CellSheet({
       footer={<Button icon="plus" label={t('cell.addApiary')} onPress={onAddApiary} />}
     >
       <AppText variant="secondary" color="textSecondary" style={styles.cellDate}>
-        {dayText}
+        {kindText ? `${dateText} · ${kindText}` : dateText}
       </AppText>
       {gts === null && <Notice message={t('cell.noValue')} />}
       {hasEstimates && (

@@ -29,7 +29,7 @@ export function LayerLegend({
   }
 }
 
-function GtsLegend({ range, isFitted, isReadable, toggle }: GtsScale): ReactElement {
+function GtsLegend({ range, isFitted, isReadable, toggleFit }: GtsScale): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const interval = (range.maximum - range.minimum) / LEGEND_INTERVAL_COUNT;
@@ -39,7 +39,7 @@ function GtsLegend({ range, isFitted, isReadable, toggle }: GtsScale): ReactElem
   return (
     <Touchable
       aria-label={t(isFitted ? 'legend.reset' : 'legend.fit', { ...range })}
-      onPress={toggle}
+      onPress={toggleFit}
     >
       <View style={styles.legend}>
         <RampLegend ramp={GTS_RAMP} labels={[...lowerLabels, `${range.maximum}+`]} />

@@ -6,9 +6,10 @@ import type { Heatmap } from '../../Components/Map/CoverageMap';
 import { Notice } from '../../Components/Notice';
 import { useColors } from '../../Theme';
 import { useStyles } from './MapScreenStyle';
+import type { LayerQuery } from './useHeatmap';
 
 interface LayerStatusProps {
-  query: { isFetching: boolean; isError: boolean; refetch: () => unknown } | undefined;
+  query: LayerQuery | undefined;
   heatmap: Heatmap | undefined;
 }
 

@@ -39,7 +39,7 @@ interface MapContentProps {
 interface CellSelection {
   cellIndex: number;
   coordinates: Coordinates;
-  /** The selection outlives the sheet, which stays filled while it slides out. */
+  /** The selection stays set while the sheet closes. */
   isOpen: boolean;
 }
 

@@ -15,7 +15,7 @@ export interface GtsScale {
   isFitted: boolean;
   /** False when the standard scale shows the day in nearly one colour. */
   isReadable: boolean;
-  toggle: () => void;
+  toggleFit: () => void;
 }
 
 export function useGtsScale(values: CellValues | undefined): GtsScale {
@@ -26,6 +26,6 @@ export function useGtsScale(values: CellValues | undefined): GtsScale {
     range: isFitted ? fittedRange : STANDARD_GTS_RANGE,
     isFitted,
     isReadable: isFitted || isReadableOnStandardScale(fittedRange),
-    toggle: () => dispatch(scaleToggled()),
+    toggleFit: () => dispatch(scaleToggled()),
   };
 }

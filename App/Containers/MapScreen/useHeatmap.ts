@@ -15,10 +15,16 @@ import {
 export const LAYER_NAMES = ['gts', 'bloom', 'normal', 'history'] as const;
 export type LayerName = (typeof LAYER_NAMES)[number];
 
+export interface LayerQuery {
+  isFetching: boolean;
+  isError: boolean;
+  refetch: () => unknown;
+}
+
 interface HeatmapResult {
   heatmap: Heatmap | undefined;
   /** The request behind the bloom or normal layer. */
-  layerQuery?: { isFetching: boolean; isError: boolean; refetch: () => unknown };
+  layerQuery?: LayerQuery;
 }
 
 /** Returns what the map draws for `days[dayIndex]`. Changing `dayIndex` changes only the fill. */

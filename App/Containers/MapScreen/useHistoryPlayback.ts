@@ -5,6 +5,7 @@ import { useDebounce } from 'use-debounce';
 import { addDaysToDate, getSeason, type IsoDate, moveToSeason } from '../../Helpers/Dates';
 import type { GridDay } from '../../Models/Generated/api';
 import { type HistoryRange, useGetGridHistoryQuery } from '../../Stores/Grid/GridApi';
+import type { LayerQuery } from './useHeatmap';
 
 const FRAME_DURATION_MS = 280;
 const SLIDER_DEBOUNCE_MS = 120;
@@ -16,7 +17,7 @@ export interface HistoryPlayback {
   /** The loaded days. They belong to the previous choice until the request for `date` ends. */
   days: GridDay[] | undefined;
   dayIndex: number;
-  query: { isFetching: boolean; isError: boolean; refetch: () => unknown };
+  query: LayerQuery;
   selectDate: (date: IsoDate) => void;
   pause: () => void;
   togglePlayback: () => void;

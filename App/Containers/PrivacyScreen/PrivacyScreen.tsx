@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { AppText } from '../../Components/AppText';
 import { Button } from '../../Components/Button';
 import { Icon } from '../../Components/Icon';
+import { RowCard } from '../../Components/RowCard';
 import { Screen } from '../../Components/Screen';
 import { SectionTitle } from '../../Components/SectionTitle';
-import { RowCard } from '../Shared/RowCard';
 import { ScreenIntro } from '../Shared/ScreenIntro';
 import { styles } from './PrivacyScreenStyle';
 

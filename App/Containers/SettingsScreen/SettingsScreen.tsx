@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../Components/AppText';
 import { ListRow } from '../../Components/ListRow';
 import { Notice } from '../../Components/Notice';
+import { RowCard } from '../../Components/RowCard';
 import { Screen } from '../../Components/Screen';
 import { SectionTitle } from '../../Components/SectionTitle';
 import { type Language, LANGUAGES } from '../../Localization';
@@ -19,7 +20,6 @@ import {
   type ThemePreference,
   themePreferenceChanged,
 } from '../../Stores/Settings/SettingsSlice';
-import { RowCard } from '../Shared/RowCard';
 import { AccountCard } from './AccountCard';
 import { ChoiceRow } from './ChoiceRow';
 import { DefaultChannelRow } from './DefaultChannelRow';

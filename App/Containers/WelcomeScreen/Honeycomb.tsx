@@ -27,7 +27,7 @@ export const Honeycomb = memo(function HoneycombBackground({
         const row = Math.floor(index / COLUMN_COUNT);
         const x = ((index % COLUMN_COUNT) - (row % 2) / 2) * COLUMN_SPACING;
         const opacity =
-          (CELL_OPACITIES[index % CELL_OPACITIES.length] ?? 0) * 0.24 * (1 - row / ROW_COUNT);
+          CELL_OPACITIES[index % CELL_OPACITIES.length] * 0.24 * (1 - row / ROW_COUNT);
         return (
           <Polygon
             key={index}

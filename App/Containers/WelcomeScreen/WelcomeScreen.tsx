@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '../../Components/Notice';
 import type { ScreenProps } from '../Root/Routes';
 import { LegalLinks } from '../Shared/LegalLinks';
-import { Hero } from './Hero';
+import { WelcomeHeader } from './WelcomeHeader';
 import { LoginForm } from './LoginForm';
 import { useStyles } from './WelcomeScreenStyle';
 
@@ -29,7 +29,7 @@ export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
       >
-        <Hero />
+        <WelcomeHeader />
         <View style={styles.form}>
           {!!registeredEmail && (
             <Notice tone="success" icon="email-check-outline" message={t('welcome.registered')} />

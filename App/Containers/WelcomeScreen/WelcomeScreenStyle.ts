@@ -5,7 +5,7 @@ export const useStyles = createStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
   statusBar: { backgroundColor: colors.header },
   scrollContent: { flexGrow: 1 },
-  hero: {
+  header: {
     flexGrow: 2,
     alignItems: 'center',
     justifyContent: 'center',

@@ -25,7 +25,7 @@ interface StateOptions {
   recreateState?: () => Promise<unknown>;
 }
 
-export type Capture = (name: string, options?: StateOptions) => Promise<void>;
+type Capture = (name: string, options?: StateOptions) => Promise<void>;
 
 async function captureVariant(page: Page, name: string, variant: Variant, options: StateOptions) {
   const pathPrefix = path.join(OUTPUT_DIRECTORY, variant.name, name);

@@ -37,10 +37,10 @@ export function RuleList({ apiaries, savedRules, dataNotice }: RuleListProps): R
   const email = useAppSelector(selectUser)?.email;
   const [expandedIds, setExpandedIds] = useState([apiaries[0]?.id]);
   const [sourceApiary, setSourceApiary] = useState<ApiaryResponse>();
-  const [isCopyPromptVisible, setCopyPromptVisible] = useState(false);
-  const [isVerificationPromptVisible, setVerificationPromptVisible] = useState(false);
+  const [isCopyPromptVisible, setIsCopyPromptVisible] = useState(false);
+  const [isVerificationPromptVisible, setIsVerificationPromptVisible] = useState(false);
   const { rules, saveRules } = useRuleEditing(savedRules);
-  const controls = useRuleControls(saveRules, setVerificationPromptVisible);
+  const controls = useRuleControls(saveRules, setIsVerificationPromptVisible);
 
   function toggleGroup(apiaryId: string): void {
     setExpandedIds(ids =>
@@ -50,18 +50,18 @@ export function RuleList({ apiaries, savedRules, dataNotice }: RuleListProps): R
 
   function showCopyPrompt(apiary: ApiaryResponse): void {
     setSourceApiary(apiary);
-    setCopyPromptVisible(checkWriteAccess());
+    setIsCopyPromptVisible(checkWriteAccess());
   }
 
   async function copyRules(): Promise<void> {
-    setCopyPromptVisible(false);
+    setIsCopyPromptVisible(false);
     if (sourceApiary && (await saveRules(copyRulesToOtherApiaries(rules, sourceApiary.id)))) {
       dispatch(toastShown({ kind: 'success', message: t('applyToAll.success') }));
     }
   }
 
   function openVerification(): void {
-    setVerificationPromptVisible(false);
+    setIsVerificationPromptVisible(false);
     navigation.navigate('VerifyEmail');
   }
 
@@ -108,7 +108,7 @@ export function RuleList({ apiaries, savedRules, dataNotice }: RuleListProps): R
         message={t('applyToAll.message', { name: sourceApiary?.name })}
         confirmLabel={t('applyToAll.confirm')}
         onConfirm={copyRules}
-        onCancel={() => setCopyPromptVisible(false)}
+        onCancel={() => setIsCopyPromptVisible(false)}
       />
       <ConfirmSheet
         isVisible={isVerificationPromptVisible}
@@ -116,7 +116,7 @@ export function RuleList({ apiaries, savedRules, dataNotice }: RuleListProps): R
         message={t('verification.message', { email })}
         confirmLabel={t('verification.confirm')}
         onConfirm={openVerification}
-        onCancel={() => setVerificationPromptVisible(false)}
+        onCancel={() => setIsVerificationPromptVisible(false)}
       />
     </>
   );

@@ -13,7 +13,7 @@ import type { RuleControls } from './RuleRow';
 /** Returns the rows' handlers. Adding a channel first checks what that channel requires. */
 export function useRuleControls(
   saveRules: (updates: AlertRuleUpdate[]) => unknown,
-  setVerificationPromptVisible: (isVisible: boolean) => void,
+  setIsVerificationPromptVisible: (isVisible: boolean) => void,
 ): RuleControls {
   const { t } = useTranslation('alerts');
   const dispatch = useAppDispatch();
@@ -35,7 +35,7 @@ export function useRuleControls(
         }
         const addedChannel = rule.channels.includes(channel) ? null : channel;
         if (addedChannel === 'email' && !isEmailVerified) {
-          setVerificationPromptVisible(true);
+          setIsVerificationPromptVisible(true);
         } else if (
           addedChannel === 'push' &&
           permission !== 'granted' &&
@@ -54,7 +54,7 @@ export function useRuleControls(
       permission,
       requestPermission,
       saveRules,
-      setVerificationPromptVisible,
+      setIsVerificationPromptVisible,
       t,
     ],
   );
