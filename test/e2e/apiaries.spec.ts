@@ -57,7 +57,7 @@ test('acceptance check 3: coordinates outside the coverage are rejected', async 
 
   await getButton(page, 'Speichern').click();
 
-  await expect(page.getByText('Außerhalb des Abdeckungsgebiets')).toBeVisible();
+  await expect(page.getByText('Außerhalb der Abdeckung')).toBeVisible();
   expect(await listApiaries(account)).toEqual([]);
 });
 

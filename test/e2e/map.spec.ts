@@ -184,7 +184,7 @@ test('a long press outside the coverage is refused', async ({ page, stack }) => 
 
   await tapMap(page, PRAGUE, 900);
 
-  await expect(page.getByText('Außerhalb des Abdeckungsgebiets')).toBeVisible();
+  await expect(page.getByText('Außerhalb der Abdeckung')).toBeVisible();
 });
 
 test('the bloom layer follows the slider', async ({ page, stack }) => {

@@ -12,7 +12,7 @@ import { getGtsColor } from '../../Theme';
 import { useStyles } from './ApiaryDetailScreenStyle';
 
 // Seven columns share the width of the screen.
-const MAXIMUM_FONT_SCALE = 1.1;
+const MAXIMUM_FONT_SCALE = 1;
 
 /** Returns the night's minimum in whole degrees, at most -1, or null for a night without frost. */
 function getFrostTemperature({ minimumTemperatureC }: ForecastDay): number | null {
@@ -50,7 +50,7 @@ function ForecastColumn({ day }: { day: ForecastDay }): ReactElement {
       {frostTemperature !== null && (
         <View style={styles.frost}>
           <Icon name="snowflake" size={13} color="infoText" />
-          <AppText variant="caption" color="infoText" maxFontSizeMultiplier={1}>
+          <AppText variant="caption" color="infoText" maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
             −{-frostTemperature}°
           </AppText>
         </View>

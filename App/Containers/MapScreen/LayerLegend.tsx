@@ -29,7 +29,7 @@ export function LayerLegend({
   }
 }
 
-function GtsLegend({ range, isFitted, isReadable, toggleFit }: GtsScale): ReactElement {
+function GtsLegend({ range, isFitted, isFitSuggested, toggleFit }: GtsScale): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const interval = (range.maximum - range.minimum) / LEGEND_INTERVAL_COUNT;
@@ -51,7 +51,7 @@ function GtsLegend({ range, isFitted, isReadable, toggleFit }: GtsScale): ReactE
           />
         </View>
       </View>
-      {!isReadable && (
+      {isFitSuggested && (
         <AppText variant="captionStrong" color="accentText" align="center" style={styles.fitHint}>
           {t('legend.fitHint')}
         </AppText>

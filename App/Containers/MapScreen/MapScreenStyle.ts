@@ -50,6 +50,7 @@ export const useStyles = createStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: 6,
     marginTop: 10,
   },
   kindLabel: { paddingVertical: 3, borderRadius: 8 },

@@ -25,7 +25,7 @@ export function RampLegend({ ramp, labels }: { ramp: string[]; labels: string[] 
       </Svg>
       <View style={styles.spreadRow}>
         {labels.map(label => (
-          <AppText key={label} variant="caption" color="textSecondary">
+          <AppText key={label} variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1}>
             {label}
           </AppText>
         ))}

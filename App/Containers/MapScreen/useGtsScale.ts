@@ -13,8 +13,8 @@ import {
 export interface GtsScale {
   range: ValueRange;
   isFitted: boolean;
-  /** False when the standard scale shows the day in nearly one colour. */
-  isReadable: boolean;
+  /** True when the standard scale shows the day's differences in nearly one colour. */
+  isFitSuggested: boolean;
   toggleFit: () => void;
 }
 
@@ -22,10 +22,12 @@ export function useGtsScale(values: CellValues | undefined): GtsScale {
   const dispatch = useAppDispatch();
   const isFitted = useAppSelector(selectIsScaleFitted);
   const fittedRange = useMemo(() => fitRange(values ?? []), [values]);
+  // Every value is 0 until the season's first mild day has been measured.
+  const hasPositiveValue = values?.some(Boolean) ?? false;
   return {
     range: isFitted ? fittedRange : STANDARD_GTS_RANGE,
     isFitted,
-    isReadable: isFitted || isReadableOnStandardScale(fittedRange),
+    isFitSuggested: !isFitted && hasPositiveValue && !isReadableOnStandardScale(fittedRange),
     toggleFit: () => dispatch(scaleToggled()),
   };
 }

@@ -20,11 +20,11 @@ export const useStyles = createStyles(colors => ({
   },
   groupName: { flexGrow: 1, flexShrink: 1, flexBasis: 148 },
   row: { borderTopWidth: 1, borderTopColor: colors.border, paddingVertical: 2 },
-  plant: { flexDirection: 'row', alignItems: 'center', gap: spacing.compact },
+  plant: { flexDirection: 'row', alignItems: 'center', gap: spacing.single },
   name: { flex: 1 },
   channels: { flexDirection: 'row', marginTop: -spacing.half, marginBottom: spacing.half },
   // Aligns the chips with the plant name, and shrinks first on a narrow screen.
-  channelIndent: { width: ILLUSTRATION_SIZE + spacing.compact, flexShrink: 1000 },
+  channelIndent: { width: ILLUSTRATION_SIZE + spacing.single, flexShrink: 1000 },
   chips: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.single },
   applyButton: { alignSelf: 'flex-start', minHeight: metrics.controlHeight },
   explanation: { paddingHorizontal: spacing.half },
