@@ -38,6 +38,7 @@ from trachtblick.weather.providers import FIRST_SEASON, Network
 from trachtblick.weather.station_files import StationFileError
 
 # The app's event streams never end by themselves.
+GC_THRESHOLD_OBJECT_COUNT = 20_000
 SHUTDOWN_TIMEOUT_SECONDS = 10
 # Under load, uvicorn's default of 5 s expires while a new process still imports its modules.
 WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
@@ -181,6 +182,8 @@ def create_production_app() -> FastAPI:
     app = create_app(Settings(), SystemClock(), create_language_model(AssistantSettings()))
     # Full garbage collections would otherwise traverse every imported module.
     gc.freeze()
+    # The default of 700 objects starts a collection within nearly every request.
+    gc.set_threshold(GC_THRESHOLD_OBJECT_COUNT)
     return app
 
 

@@ -53,9 +53,10 @@ class ApiaryResponseBuilder:
         )
         cached_inputs, content = self._cached_lists.get(user_id, (None, b""))
         if cached_inputs != inputs:
-            responses = _build_responses(apiaries, weather, sites, now)
-            content = LIST_ADAPTER.dump_json(responses, by_alias=True)
+            # NumPy releases the GIL on each call, so concurrent builds are slower than serial ones.
             with self._lock:
+                responses = _build_responses(apiaries, weather, sites, now)
+                content = LIST_ADAPTER.dump_json(responses, by_alias=True)
                 self._cached_lists[user_id] = (inputs, content)
                 if len(self._cached_lists) > MAX_CACHED_LIST_COUNT:
                     self._cached_lists.popitem(last=False)
