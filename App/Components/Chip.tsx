@@ -77,6 +77,6 @@ const useStyles = createStyles(colors => ({
   choice: { minHeight: 36, borderRadius: 8 },
   selectedTab: { backgroundColor: colors.textPrimary, borderColor: colors.textPrimary },
   selectedChoice: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
-  muted: { opacity: metrics.disabledOpacity },
+  muted: { backgroundColor: colors.border },
   label: { flexShrink: 1 },
 }));
