@@ -50,6 +50,12 @@ export function OptionSheet<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  option: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.compact },
+  option: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.compact,
+    paddingVertical: spacing.half,
+  },
   label: { flex: 1 },
 });

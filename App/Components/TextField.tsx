@@ -46,8 +46,8 @@ export function TextField({
       <View
         style={[
           styles.frame,
-          isFocused && styles.focusedFrame,
           !!errorMessage && styles.invalidFrame,
+          isFocused && (errorMessage ? styles.focusedInvalidFrame : styles.focusedFrame),
         ]}
       >
         <TextInput
@@ -106,6 +106,7 @@ const useStyles = createStyles(colors => ({
     boxShadow: `0 0 0 1px ${colors.primaryStrong}`,
   },
   invalidFrame: { borderColor: colors.dangerText },
+  focusedInvalidFrame: { boxShadow: `0 0 0 1px ${colors.dangerText}` },
   input: {
     flex: 1,
     minWidth: 0,

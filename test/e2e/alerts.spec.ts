@@ -108,7 +108,7 @@ test('offline, the cached rules stay visible and unchanged', async ({ page, stac
 
   await page.getByRole('switch', { name: 'Löwenzahn' }).click();
 
-  await expect(page.getByText('Änderungen gehen erst wieder mit Verbindung')).toBeVisible();
+  await expect(page.getByText('Zum Ändern brauchst du eine Verbindung')).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Löwenzahn' })).toBeChecked();
 });
 

@@ -15,6 +15,7 @@ import { findPlantOutlook } from '../../Models/Apiary';
 import type { ApiaryResponse } from '../../Models/Generated/api';
 import { getPlantName } from '../../Models/Plants';
 import { metrics } from '../../Theme';
+import { keepDatesTogether } from '../Shared/keepDatesTogether';
 
 interface BloomHighlightsProps {
   apiary: ApiaryResponse;
@@ -67,9 +68,9 @@ function SeasonSummary({ apiary, today }: BloomHighlightsProps): ReactElement | 
       <AppText color="textSecondary">
         {t('detail.summary', {
           firstPlant: getPlantName(first.plantId, formatter.language),
-          firstDate: describeBloomWindow(first, today, formatter),
+          firstDate: keepDatesTogether(describeBloomWindow(first, today, formatter)),
           lastPlant: getPlantName(last.plantId, formatter.language),
-          lastDate: describeBloomWindow(last, today, formatter),
+          lastDate: keepDatesTogether(describeBloomWindow(last, today, formatter)),
         })}
       </AppText>
     </Card>

@@ -8,6 +8,7 @@ import { NormalBadge } from '../../Components/NormalBadge';
 import { getSeason } from '../../Helpers/Dates';
 import { useFormatter } from '../../Helpers/Formatter';
 import type { ApiaryResponse } from '../../Models/Generated/api';
+import { keepDatesTogether } from '../Shared/keepDatesTogether';
 import { useStyles } from './ApiaryDetailScreenStyle';
 
 export function CurrentGts({
@@ -40,7 +41,9 @@ export function CurrentGts({
         <View style={styles.currentDetails}>
           <AppText variant="secondary" color="textSecondary">
             {isMeasured
-              ? t('common:measuredThrough', { date: formatDate(observedThrough) })
+              ? t('common:measuredThrough', {
+                  date: keepDatesTogether(formatDate(observedThrough)),
+                })
               : t('detail.notMeasuredYet')}
           </AppText>
           <NormalBadge daysAhead={daysAheadOfNormal} />

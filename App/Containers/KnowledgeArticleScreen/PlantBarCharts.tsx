@@ -15,7 +15,7 @@ const MAIN_PLANTS = PLANTS.filter(({ isMainPlant }) => isMainPlant);
 const MAXIMUM_GTS = Math.max(...MAIN_PLANTS.map(({ bloomGts }) => bloomGts));
 const MAXIMUM_ERROR_DAYS = Math.max(...MAIN_PLANTS.map(({ bloomErrorDays }) => bloomErrorDays));
 // The longest bar leaves room for its label.
-const MAXIMUM_BAR_PERCENT = 68;
+const MAXIMUM_BAR_PERCENT = 58;
 
 export function ThresholdChart(): ReactElement {
   const { t } = useTranslation('knowledge');

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../Components/Chip';
-import { ChipRow } from '../../Components/ChipRow';
+import { ChipGroup } from '../../Components/ChipGroup';
 import { EmptyState } from '../../Components/EmptyState';
 import { Screen } from '../../Components/Screen';
 import { SectionTitle } from '../../Components/SectionTitle';
@@ -30,7 +30,7 @@ export function KnowledgeScreen(): ReactElement {
       <SearchField query={query} onChangeQuery={setQuery} />
       {query.trim() === '' ? (
         <>
-          <ChipRow>
+          <ChipGroup>
             {SECTIONS.map(name => (
               <Chip
                 key={name}
@@ -40,7 +40,7 @@ export function KnowledgeScreen(): ReactElement {
                 onPress={() => setSection(name)}
               />
             ))}
-          </ChipRow>
+          </ChipGroup>
           {section === 'basics' && <BasicsSection />}
           {section === 'plants' && <PlantList plantIds={PLANT_IDS} />}
           {section === 'faq' && <FaqSection />}

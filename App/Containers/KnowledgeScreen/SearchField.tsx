@@ -21,7 +21,7 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
       <TextInput
         role="searchbox"
         aria-label={t('search.label')}
-        placeholder={t('search.label')}
+        placeholder={t('search.placeholder')}
         placeholderTextColor={useColors().textSecondary}
         keyboardAppearance={useThemeName()}
         maxFontSizeMultiplier={2}

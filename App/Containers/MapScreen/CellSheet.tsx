@@ -14,6 +14,7 @@ import type { GridDay, GridOutlook, PlantId } from '../../Models/Generated/api';
 import { selectToday } from '../../Stores/Calendar/CalendarSlice';
 import { useGetCellOutlookQuery } from '../../Stores/Grid/GridApi';
 import { useAppSelector } from '../../Stores/Hooks';
+import { keepDatesTogether } from '../Shared/keepDatesTogether';
 import { CellBloomRow, CellThresholdRow } from './CellRows';
 import { describeDayKind } from './DayTexts';
 import { useStyles } from './MapScreenStyle';
@@ -76,7 +77,7 @@ export function CellSheet({
       footer={<Button icon="plus" label={t('cell.addApiary')} onPress={onAddApiary} />}
     >
       <AppText variant="secondary" color="textSecondary" style={styles.cellDate}>
-        {kindText ? `${dateText} · ${kindText}` : dateText}
+        {keepDatesTogether(kindText ? `${dateText} · ${kindText}` : dateText)}
       </AppText>
       {gts === null && <Notice message={t('cell.noValue')} />}
       {hasEstimates && (

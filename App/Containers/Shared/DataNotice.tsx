@@ -6,6 +6,7 @@ import { getLocalDate, type IsoDate } from '../../Helpers/Dates';
 import { useFormatter } from '../../Helpers/Formatter';
 import { selectIsOffline } from '../../Stores/Connection/ConnectionSlice';
 import { useAppSelector } from '../../Stores/Hooks';
+import { keepDatesTogether } from './keepDatesTogether';
 
 interface DataNoticeProps {
   /** The result of the query hook whose data is shown. */
@@ -32,7 +33,7 @@ export function DataNotice({ query, staleDate }: DataNoticeProps): ReactElement 
       <Notice
         icon="cloud-alert-outline"
         message={t('notices.refreshFailed', {
-          date: formatDate(staleDate ?? getLocalDate(query.fulfilledTimeStamp)),
+          date: keepDatesTogether(formatDate(staleDate ?? getLocalDate(query.fulfilledTimeStamp))),
         })}
         action={{ label: t('actions.retry'), onPress: query.refetch }}
       />
@@ -41,7 +42,7 @@ export function DataNotice({ query, staleDate }: DataNoticeProps): ReactElement 
   return staleDate ? (
     <Notice
       icon="clock-alert-outline"
-      message={t('notices.stale', { date: formatDate(staleDate) })}
+      message={t('notices.stale', { date: keepDatesTogether(formatDate(staleDate)) })}
     />
   ) : null;
 }

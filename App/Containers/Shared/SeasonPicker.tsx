@@ -1,18 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../Components/AppText';
 import { BottomSheet } from '../../Components/BottomSheet';
 import { Button } from '../../Components/Button';
 import { Chip } from '../../Components/Chip';
+import { ChipGroup } from '../../Components/ChipGroup';
 import { listSeasons } from '../../Helpers/Dates';
 import { useAppDispatch } from '../../Stores/Hooks';
 import {
   COMPARISON_SEASON_LIMIT,
   comparisonSeasonsChosen,
 } from '../../Stores/Seasons/SeasonsSlice';
-import { spacing } from '../../Theme';
 
 interface SeasonPickerProps {
   currentSeason: number;
@@ -53,7 +52,7 @@ export function SeasonPicker({ currentSeason, chosenSeasons }: SeasonPickerProps
         <AppText variant="secondary" color="textSecondary">
           {t('yearLimit', { limit: COMPARISON_SEASON_LIMIT })}
         </AppText>
-        <View style={styles.seasons}>
+        <ChipGroup>
           {listSeasons(currentSeason - 1).map(season => (
             <Chip
               key={season}
@@ -64,17 +63,8 @@ export function SeasonPicker({ currentSeason, chosenSeasons }: SeasonPickerProps
               onPress={() => toggleSeason(season)}
             />
           ))}
-        </View>
+        </ChipGroup>
       </BottomSheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  seasons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.single,
-    marginTop: spacing.single,
-  },
-});

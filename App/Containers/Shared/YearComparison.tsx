@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../Components/Button';
 import { Card } from '../../Components/Card';
 import { Chip } from '../../Components/Chip';
-import { ChipRow } from '../../Components/ChipRow';
+import { ChipGroup } from '../../Components/ChipGroup';
 import { ListRow } from '../../Components/ListRow';
 import { Notice } from '../../Components/Notice';
 import { OptionSheet } from '../../Components/OptionSheet';
@@ -53,7 +53,7 @@ export function YearComparison({ apiaries, initialApiary }: YearComparisonProps)
         endIndex={getChartEndIndex(range, apiary.today)}
         chartHeight={CHART_HEIGHT}
       >
-        <ChipRow>
+        <ChipGroup>
           {CHART_RANGES.map(name => (
             <Chip
               key={name}
@@ -63,7 +63,7 @@ export function YearComparison({ apiaries, initialApiary }: YearComparisonProps)
               onPress={() => setRange(name)}
             />
           ))}
-        </ChipRow>
+        </ChipGroup>
       </SeasonCard>
       <Notice message={t('explanation')} />
       <Button

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../Components/Button';
+import { FontScaleLimit } from '../../Components/FontScaleLimit';
 import { FormTextField } from '../../Components/FormTextField';
 import { getErrorMessage } from '../../Helpers/ErrorMessages';
 import { useLogInMutation, useStartDemoMutation } from '../../Stores/Account/AccountApi';
@@ -72,18 +73,20 @@ export function LoginForm({ initialEmail }: { initialEmail: string }): ReactElem
         onPress={openDemo}
       />
       <AccountErrorNotice error={demo.error} />
-      <View style={styles.links}>
-        <Button
-          variant="text"
-          label={t('common:actions.register')}
-          onPress={() => navigation.navigate('Register')}
-        />
-        <Button
-          variant="text"
-          label={t('welcome.forgot')}
-          onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
-        />
-      </View>
+      <FontScaleLimit>
+        <View style={styles.links}>
+          <Button
+            variant="text"
+            label={t('common:actions.register')}
+            onPress={() => navigation.navigate('Register')}
+          />
+          <Button
+            variant="text"
+            label={t('welcome.forgot')}
+            onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+          />
+        </View>
+      </FontScaleLimit>
     </>
   );
 }
