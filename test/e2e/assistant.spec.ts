@@ -143,7 +143,7 @@ test('offline, the history stays and a question is kept in the field', async ({ 
 
   await sendQuestion(page);
 
-  await expect(page.getByText('Offline: Änderungen')).toBeVisible();
+  await expect(page.getByText('Offline: Zum Ändern')).toBeVisible();
   await expect(page.getByText(CANNED_ANSWER)).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Deine Frage' })).toHaveValue(QUESTION);
 });
