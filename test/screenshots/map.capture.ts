@@ -11,7 +11,8 @@ import {
 } from './support/actions';
 import { test } from './support/fixtures';
 
-const LEIPZIG = { lat: 51.34, lon: 12.37 };
+// Clear of the demo's pins, also on the smallest screen.
+const UPPER_PALATINATE = { lat: 49.5, lon: 12.1 };
 
 test('map layers', async ({ page, stack, capture }) => {
   await openApp(page, stack, await getDemoAccount(stack));
@@ -62,7 +63,7 @@ test('map with cells without data', async ({ page, stack, capture }) => {
   });
   await openApp(page, stack, await getDemoAccount(stack));
   await page.getByText('Do, 16. April').waitFor();
-  await tapMap(page, LEIPZIG);
+  await tapMap(page, UPPER_PALATINATE);
   await capture('map-sheet-cell-no-data');
 });
 

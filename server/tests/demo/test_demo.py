@@ -88,3 +88,12 @@ def test_demo_gets_no_push_or_mail(client, engine, session, settings, clock):
 
     assert push_gateway.sent == []
     assert session.exec(select(OutboxMail)).all() == []
+
+
+def test_alert_of_a_mild_new_year_is_not_dated_in_the_previous_year(client, session, clock):
+    clock.now = datetime(2026, 1, 2, 9, tzinfo=LOCAL_TIME_ZONE)
+    publish_uniform_weather(session, clock.now, daily_mean_c=10, forecast_mean_c=10)
+
+    inbox = get_demo_inbox(client)
+
+    assert {item["createdAt"][:10] for item in inbox["items"]} == {"2026-01-01", "2026-01-02"}
