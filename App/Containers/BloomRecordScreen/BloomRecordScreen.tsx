@@ -5,13 +5,12 @@ import { View } from 'react-native';
 import { AppText } from '../../Components/AppText';
 import { Button } from '../../Components/Button';
 import { Card } from '../../Components/Card';
-import { Chip } from '../../Components/Chip';
 import { ConfirmSheet } from '../../Components/ConfirmSheet';
 import { Notice } from '../../Components/Notice';
-import { OptionSheet } from '../../Components/OptionSheet';
 import { PlantIllustration } from '../../Components/PlantIllustration';
 import { Screen } from '../../Components/Screen';
-import { FIRST_SEASON, getSeason, type IsoDate, listSeasons } from '../../Helpers/Dates';
+import { SeasonChip } from '../../Components/SeasonChip';
+import { FIRST_SEASON, getSeason, type IsoDate } from '../../Helpers/Dates';
 import { getErrorMessage } from '../../Helpers/ErrorMessages';
 import { useFormatter } from '../../Helpers/Formatter';
 import type { PlantId } from '../../Models/Generated/api';
@@ -61,7 +60,6 @@ function BloomRecordEditor({
   const [saveRecord, { error, isLoading, reset }] = useSaveBloomRecordMutation();
   const [month, setMonth] = useState(() => getLikelyMonth(plantId, getSeason(today), today));
   const [chosenDate, setChosenDate] = useState<IsoDate | null>(null);
-  const [isChoosingSeason, setIsChoosingSeason] = useState(false);
 
   const season = getSeason(month);
   const records = (recordsQuery.data ?? [])
@@ -114,12 +112,12 @@ function BloomRecordEditor({
         <AppText role="heading" variant="title" style={styles.plantName}>
           {getPlantName(plantId, language)}
         </AppText>
-        <Chip
-          role="button"
-          label={String(season)}
+        <SeasonChip
+          season={season}
+          lastSeason={getSeason(today)}
           accessibilityLabel={t('record.seasonButton', { season })}
-          trailingIcon="chevron-down"
-          onPress={() => setIsChoosingSeason(true)}
+          sheetTitle={t('record.chooseSeason')}
+          onSelect={value => setMonth(getLikelyMonth(plantId, value, today))}
         />
       </View>
       <AppText variant="secondary" color="textSecondary">
@@ -144,14 +142,6 @@ function BloomRecordEditor({
         />
       )}
       <RecordList apiaryId={apiary.id} records={records} />
-      <OptionSheet
-        isVisible={isChoosingSeason}
-        title={t('record.chooseSeason')}
-        options={listSeasons(getSeason(today)).map(value => ({ value, label: String(value) }))}
-        selectedValue={season}
-        onSelect={value => setMonth(getLikelyMonth(plantId, value, today))}
-        onClose={() => setIsChoosingSeason(false)}
-      />
       <ConfirmSheet
         isVisible={isImplausible}
         title={t('record.implausibleTitle')}

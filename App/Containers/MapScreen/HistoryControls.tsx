@@ -1,18 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../Components/AppText';
-import { Chip } from '../../Components/Chip';
 import { IconButton } from '../../Components/IconButton';
-import { OptionSheet } from '../../Components/OptionSheet';
-import {
-  addDaysToDate,
-  countDaysBetween,
-  getSeason,
-  listSeasons,
-  moveToSeason,
-} from '../../Helpers/Dates';
+import { SeasonChip } from '../../Components/SeasonChip';
+import { addDaysToDate, countDaysBetween, getSeason, moveToSeason } from '../../Helpers/Dates';
 import { useFormatter } from '../../Helpers/Formatter';
 import { useStyles } from './MapScreenStyle';
 import { StepSlider } from './StepSlider';
@@ -22,7 +15,6 @@ export function HistoryControls({ playback }: { playback: HistoryPlayback }): Re
   const { t } = useTranslation('map');
   const styles = useStyles();
   const { formatDate } = useFormatter();
-  const [isChoosingSeason, setIsChoosingSeason] = useState(false);
   const { date, lastDate, isPlaying, selectDate, togglePlayback } = playback;
   const season = getSeason(date);
   const seasonStart = `${season}-01-01`;
@@ -47,12 +39,12 @@ export function HistoryControls({ playback }: { playback: HistoryPlayback }): Re
           onPress={() => selectDate(addDaysToDate(date, 1))}
         />
         <View style={styles.historySeason}>
-          <Chip
-            role="button"
-            label={String(season)}
+          <SeasonChip
+            season={season}
+            lastSeason={getSeason(lastDate)}
             accessibilityLabel={t('history.yearButton', { year: season })}
-            trailingIcon="chevron-down"
-            onPress={() => setIsChoosingSeason(true)}
+            sheetTitle={t('history.chooseYear')}
+            onSelect={value => selectDate(moveToSeason(date, value))}
           />
         </View>
       </View>
@@ -74,14 +66,6 @@ export function HistoryControls({ playback }: { playback: HistoryPlayback }): Re
           />
         </View>
       </View>
-      <OptionSheet
-        isVisible={isChoosingSeason}
-        title={t('history.chooseYear')}
-        options={listSeasons(getSeason(lastDate)).map(value => ({ value, label: String(value) }))}
-        selectedValue={season}
-        onSelect={value => selectDate(moveToSeason(date, value))}
-        onClose={() => setIsChoosingSeason(false)}
-      />
     </>
   );
 }
