@@ -3,12 +3,11 @@
 from fastapi import APIRouter
 
 from trachtblick.accounts.auth_router import router as auth_router
+from trachtblick.accounts.channels import check_channel_access
 from trachtblick.accounts.dependencies import CurrentUser, WritableUser
-from trachtblick.accounts.models import Channel
 from trachtblick.accounts.revocation import commit_revocation
 from trachtblick.accounts.schemas import AccountUpdate, UserResponse
 from trachtblick.core.dependencies import ContextDependency, SessionDependency
-from trachtblick.core.errors import ApiError
 
 router = APIRouter(tags=["accounts"])
 router.include_router(auth_router)
@@ -23,8 +22,8 @@ async def get_account(user: CurrentUser) -> UserResponse:
 def update_account(
     body: AccountUpdate, user: WritableUser, session: SessionDependency
 ) -> UserResponse:
-    if body.default_channel == Channel.EMAIL and not user.email_verified:
-        raise ApiError(409, "email_not_verified", "The email channel needs a verified address.")
+    if body.default_channel is not None:
+        check_channel_access(user, [body.default_channel])
     user.sqlmodel_update(body.model_dump(exclude_none=True))
     session.commit()
     return UserResponse.model_validate(user)

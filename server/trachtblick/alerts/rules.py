@@ -8,13 +8,13 @@ import numpy as np
 import sqlalchemy
 from sqlmodel import Session, col, select, update
 
+from trachtblick.accounts.channels import check_channel_access
 from trachtblick.accounts.models import Channel, User
 from trachtblick.alerts.models import AlertKind, AlertRule, Notification
 from trachtblick.alerts.schemas import AlertRuleResponse, AlertRuleUpdate
 from trachtblick.apiaries.estimates import estimate_apiaries
 from trachtblick.apiaries.models import Apiary
 from trachtblick.apiaries.service import get_apiary
-from trachtblick.core.errors import ApiError
 from trachtblick.phenology.plants import PLANT_INDEXES, PLANTS
 
 # Selects columns, because 280 ORM objects would cost more than the rest of the request.
@@ -70,8 +70,7 @@ def create_default_rules(session: Session, apiary: Apiary, user: User, today: da
 def update_rules(
     session: Session, user: User, updates: Sequence[AlertRuleUpdate], today: date
 ) -> None:
-    if not user.email_verified and any(Channel.EMAIL in entry.channels for entry in updates):
-        raise ApiError(409, "email_not_verified", "The email channel needs a verified address.")
+    check_channel_access(user, (channel for entry in updates for channel in entry.channels))
     # Evaluation locks apiaries in the same order, which prevents a deadlock on their rules.
     apiaries = session.exec(
         select(Apiary)
